@@ -1,0 +1,75 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+from zoneinfo import available_timezones
+
+import phonenumbers
+from pydantic import AfterValidator, Field
+
+from homerounds.accounts.models import Role
+from homerounds.schemas import NO_NUL_PATTERN, ApiModel, Email, Name, limit_text
+
+TIMEZONE_NAMES = available_timezones() - {"localtime", "Factory"}
+
+
+def check_timezone(name: str) -> str:
+    if name not in TIMEZONE_NAMES:
+        raise ValueError("Choose a time zone from the list.")
+    return name
+
+
+def check_phone_region(region: str) -> str:
+    if region.upper() not in phonenumbers.SUPPORTED_REGIONS:
+        raise ValueError("Choose a country from the list.")
+    return region.upper()
+
+
+Password = Annotated[str, Field(min_length=1, max_length=128, pattern=NO_NUL_PATTERN)]
+NewPassword = Annotated[str, Field(min_length=10, max_length=128, pattern=NO_NUL_PATTERN)]
+
+
+class SignUpInput(ApiModel):
+    email: Email
+    password: NewPassword
+    display_name: Name
+    organisation_name: Name
+    timezone: Annotated[str, limit_text(64), AfterValidator(check_timezone)]
+    phone_region: Annotated[str, limit_text(2), AfterValidator(check_phone_region)]
+
+
+class SignInInput(ApiModel):
+    email: Email
+    password: Password
+
+
+class UserOutput(ApiModel):
+    id: UUID
+    org_id: UUID
+    email: str | None
+    role: Role
+    is_admin: bool
+    display_name: str
+    phone: str | None
+    active: bool
+    push_enabled: bool
+    email_enabled: bool
+
+
+class OrganisationOutput(ApiModel):
+    id: UUID
+    name: str
+    timezone: str
+    phone_region: str
+    skills: list[str]
+    check_in_radius_m: int
+    created_at: datetime
+
+
+class Account(ApiModel):
+    user: UserOutput
+    organisation: OrganisationOutput
+    has_provider_profile: bool
+
+
+class SignedInAccount(Account):
+    token: str

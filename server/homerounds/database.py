@@ -1,0 +1,68 @@
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+
+POOL_SIZE = 8
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map = {  # noqa: RUF012 (declared by DeclarativeBase)
+        str: Text,
+        list[str]: ARRAY(Text),
+        datetime: DateTime(timezone=True),
+        # Stored as text values, so that a new member needs no migration.
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+def build_engine_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_pooled_engine(database_url: str, *, isolation_level: str) -> AsyncEngine:
+    return create_async_engine(
+        build_engine_url(database_url),
+        isolation_level=isolation_level,
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        # Statement parameters hold patient data, which must not reach a log through an exception.
+        hide_parameters=True,
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # JIT compilation takes longer than the matching queries that it would speed up.
+            "options": "-c jit=off -c timezone=UTC",
+        },
+    )
+
+
+class Database:
+    """Two connection pools: transactions for writes, and autocommit for reads."""
+
+    def __init__(self, database_url: str) -> None:
+        self.write_engine = create_pooled_engine(database_url, isolation_level="READ COMMITTED")
+        self.read_engine = create_pooled_engine(database_url, isolation_level="AUTOCOMMIT")
+        self.begin_transaction = async_sessionmaker(self.write_engine, expire_on_commit=False).begin
+        self.open_read_session = async_sessionmaker(self.read_engine, autoflush=False)
+
+    async def close(self) -> None:
+        await self.write_engine.dispose()
+        await self.read_engine.dispose()

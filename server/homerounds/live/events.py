@@ -1,0 +1,60 @@
+"""Events for open apps. They carry ids only, and PostgreSQL delivers them on commit."""
+
+from collections.abc import Iterable
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Text, bindparam, func, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from homerounds.schemas import ApiModel
+
+CHANNEL = "homerounds_live"
+# Keeps a payload under NOTIFY's limit of 8,000 bytes.
+MAX_RECIPIENTS_PER_PAYLOAD = 150
+
+
+class EventType(StrEnum):
+    REQUEST_CHANGED = "request_changed"
+    RECORD_CHANGED = "record_changed"
+    NOTIFICATIONS_CHANGED = "notifications_changed"
+    TEAM_CHANGED = "team_changed"
+    # The user's own role, profile, verified skills or organisation changed.
+    ACCOUNT_CHANGED = "account_changed"
+    # One or more of the user's sessions ended, so each of their sockets is authenticated again.
+    SESSIONS_ENDED = "sessions_ended"
+
+
+class LiveEvent(ApiModel):
+    type: EventType
+    subject_id: UUID | None = None
+
+
+class AddressedEvent(ApiModel):
+    user_ids: list[UUID]
+    event: LiveEvent
+
+
+NOTIFY_STATEMENT = select(
+    func.pg_notify(CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
+)
+
+
+async def publish_event(
+    session: AsyncSession,
+    *,
+    user_ids: Iterable[UUID],
+    event_type: EventType,
+    subject_id: UUID | None = None,
+) -> None:
+    recipient_ids = list(set(user_ids))
+    event = LiveEvent(type=event_type, subject_id=subject_id)
+    payloads = [
+        AddressedEvent(
+            user_ids=recipient_ids[index : index + MAX_RECIPIENTS_PER_PAYLOAD], event=event
+        ).model_dump_json()
+        for index in range(0, len(recipient_ids), MAX_RECIPIENTS_PER_PAYLOAD)
+    ]
+    if payloads:
+        await session.execute(NOTIFY_STATEMENT, {"payloads": payloads})

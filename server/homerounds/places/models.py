@@ -1,0 +1,7 @@
+from enum import StrEnum
+
+
+class GeocodePrecision(StrEnum):
+    ADDRESS = "address"
+    # The centre of the ZIP code, so distances to it are approximate.
+    POSTCODE = "postcode"

@@ -1,0 +1,26 @@
+from typing import Annotated
+
+from pydantic import AnyUrl, Field, HttpUrl, PostgresDsn, SecretStr, UrlConstraints
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_JWT_SECRET_LENGTH = 32
+
+SmtpUrl = Annotated[
+    AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtp+starttls", "smtps"], host_required=True)
+]
+
+
+class DatabaseSettings(BaseSettings):
+    """The only setting that the command-line tools need."""
+
+    # Inputs hold credentials, so validation errors must not print them.
+    model_config = SettingsConfigDict(env_file=".env", extra="ignore", hide_input_in_errors=True)
+
+    database_url: PostgresDsn
+
+
+class Settings(DatabaseSettings):
+    jwt_secret: SecretStr = Field(min_length=MIN_JWT_SECRET_LENGTH)
+    smtp_url: SmtpUrl
+    email_from: str
+    public_url: HttpUrl
