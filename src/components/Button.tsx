@@ -1,10 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import {
-  ActivityIndicator,
-  StyleSheet,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, opacities, radii, sizes, spacing, tones } from '../theme';
 import { ThemedText } from './ThemedText';

@@ -1,13 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 
-import {
-  colors,
-  tones,
-  typography,
-  type ColorName,
-  type TextVariant,
-  type Tone,
-} from '../theme';
+import { colors, tones, typography, type ColorName, type TextVariant, type Tone } from '../theme';
 
 type ThemedTextProps = TextProps & {
   variant?: TextVariant;
@@ -29,11 +22,7 @@ export function ThemedText({
   return (
     <Text
       {...textProps}
-      style={[
-        typography[variant],
-        { color: textColor, textAlign: align },
-        style,
-      ]}
+      style={[typography[variant], { color: textColor, textAlign: align }, style]}
     />
   );
 }

@@ -15,12 +15,7 @@ type ToastMessageProps = {
   backgroundColor: string;
 };
 
-function ToastMessage({
-  message,
-  isVisible,
-  icon: Icon,
-  backgroundColor,
-}: ToastMessageProps) {
+function ToastMessage({ message, isVisible, icon: Icon, backgroundColor }: ToastMessageProps) {
   // The library keeps a hidden toast mounted, where screen readers would still reach it.
   if (!isVisible) {
     return null;
@@ -28,11 +23,7 @@ function ToastMessage({
   return (
     <View role="alert" style={[styles.toast, { backgroundColor }]}>
       <Icon size={sizes.iconLarge} color={colors.textInverse} />
-      <ThemedText
-        variant="bodyStrong"
-        color="textInverse"
-        style={styles.message}
-      >
+      <ThemedText variant="bodyStrong" color="textInverse" style={styles.message}>
         {message}
       </ThemedText>
     </View>

@@ -1,0 +1,66 @@
+import X from 'lucide-react-native/icons/x';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MultiSelect, type IMultiSelectRef } from 'react-native-element-dropdown';
+
+import { spacing } from '../theme';
+import { Badge } from './Badge';
+import { Button } from './Button';
+import { Divider } from './Divider';
+import { Field } from './Field';
+import type { Option } from './option';
+import { useDropdownProps, type DropdownFieldProps } from './useDropdownProps';
+
+type MultiSelectFieldProps<Value> = DropdownFieldProps<Value> & {
+  value: readonly Value[];
+  onChange: (value: Value[]) => void;
+};
+
+export function MultiSelectField<Value extends string>({
+  value,
+  onChange,
+  ...fieldProps
+}: MultiSelectFieldProps<Value>) {
+  const { t } = useTranslation();
+  const dropdownRef = useRef<IMultiSelectRef>(null);
+  const dropdownProps = useDropdownProps(fieldProps, value, 'checkbox');
+  const doneButton = (
+    <>
+      <Divider />
+      <Button
+        label={t('actions.done')}
+        variant="text"
+        size="compact"
+        onPress={() => dropdownRef.current?.close()}
+      />
+    </>
+  );
+
+  return (
+    <Field label={fieldProps.label} hint={fieldProps.hint} error={fieldProps.error}>
+      <MultiSelect
+        {...dropdownProps}
+        ref={dropdownRef}
+        inside
+        value={[...value]}
+        // The library types its result as string[], but returns only the options' own values.
+        onChange={(values) => onChange(values as Value[])}
+        flatListProps={{ ...dropdownProps.flatListProps, ListFooterComponent: doneButton }}
+        renderSelectedItem={(option: Option<Value>) => (
+          <View style={styles.selectedItem}>
+            <Badge label={option.label} trailingIcon={X} />
+          </View>
+        )}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  selectedItem: {
+    maxWidth: '100%',
+    paddingLeft: spacing.sm,
+    paddingVertical: spacing.sm + spacing.xxs,
+  },
+});

@@ -1,0 +1,52 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, sizes, spacing, tones, type Tone } from '../theme';
+import { ThemedText } from './ThemedText';
+
+type NoticeProps = {
+  /** A bold lead-in on the same line as the message. */
+  title?: string;
+  message?: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  /** Actions shown under the text. */
+  children?: ReactNode;
+};
+
+export function Notice({
+  title,
+  message,
+  tone = 'neutral',
+  icon: Icon = Info,
+  children,
+}: NoticeProps) {
+  return (
+    <View aria-live="polite" style={[styles.notice, { backgroundColor: tones[tone].background }]}>
+      <Icon size={sizes.icon} color={tones[tone].foreground} />
+      <View style={styles.content}>
+        <ThemedText variant="label" tone={tone}>
+          {!!title && (
+            <ThemedText variant="secondaryStrong" tone={tone}>
+              {title}{' '}
+            </ThemedText>
+          )}
+          {message}
+        </ThemedText>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    gap: spacing.sm + spacing.xxs,
+    padding: spacing.md,
+    borderRadius: radii.control,
+  },
+  content: { flex: 1, gap: spacing.sm },
+});

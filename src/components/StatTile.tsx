@@ -1,0 +1,88 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CHROME_MAX_FONT_SCALE, colors, radii, sizes, spacing, tones, type Tone } from '../theme';
+import { ThemedText } from './ThemedText';
+import { Touchable } from './Touchable';
+
+type StatTileProps = {
+  value: string | number;
+  label: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  /** `inset` is the smaller, grey tile for white surfaces such as sheets. */
+  variant?: 'card' | 'inset';
+  onPress?: () => void;
+  isSelected?: boolean;
+};
+
+export function StatTile({
+  value,
+  label,
+  tone,
+  icon: Icon,
+  variant = 'card',
+  onPress,
+  isSelected = false,
+}: StatTileProps) {
+  const { t } = useTranslation();
+  const { foreground, background } = tones[tone ?? 'neutral'];
+  const containerProps = {
+    accessible: true,
+    'aria-label': t('fields.labelWithValue', { label, value }),
+    style: [
+      styles.tile,
+      styles[variant],
+      isSelected && { borderColor: foreground, backgroundColor: background },
+    ],
+  };
+  const content = (
+    <>
+      <View style={styles.valueRow}>
+        <ThemedText
+          variant={variant === 'card' ? 'title' : 'heading'}
+          tone={tone}
+          maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+          style={styles.value}
+        >
+          {value}
+        </ThemedText>
+        {Icon && <Icon size={sizes.icon} color={foreground} />}
+      </View>
+      <ThemedText variant="caption" color="textMuted" maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}>
+        {label}
+      </ThemedText>
+    </>
+  );
+  return onPress ? (
+    <Touchable {...containerProps} aria-selected={isSelected} onPress={() => onPress()}>
+      {content}
+    </Touchable>
+  ) : (
+    <View {...containerProps}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Tiles share a row equally where they fit; a long value takes the width it needs.
+  tile: {
+    flexGrow: 1,
+    minWidth: '20%',
+    maxWidth: '100%',
+    gap: spacing.xxs,
+    padding: 9,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  card: { backgroundColor: colors.surface },
+  inset: { backgroundColor: colors.field },
+  valueRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xxs,
+  },
+  value: { flexShrink: 1 },
+});

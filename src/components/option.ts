@@ -1,0 +1,4 @@
+export type Option<Value> = {
+  value: Value;
+  label: string;
+};
