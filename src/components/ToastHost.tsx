@@ -1,53 +1,47 @@
-import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { colors, radii, shadows, sizes, spacing, tones } from '../theme';
+import { Button } from './Button';
 import { ThemedText } from './ThemedText';
+import { hideToast, type ToastAction } from './toasts';
 
-type ToastMessageProps = {
-  message?: string;
-  isVisible: boolean;
-  icon: LucideIcon;
-  backgroundColor: string;
-};
-
-function ToastMessage({ message, isVisible, icon: Icon, backgroundColor }: ToastMessageProps) {
+function renderToast({
+  type,
+  text1: message,
+  isVisible,
+  props: { action },
+}: ToastConfigParams<{ action?: ToastAction }>) {
   // The library keeps a hidden toast mounted, where screen readers would still reach it.
   if (!isVisible) {
     return null;
   }
+  const Icon = type === 'error' ? CircleAlert : CircleCheck;
   return (
-    <View role="alert" style={[styles.toast, { backgroundColor }]}>
+    <View style={[styles.toast, type === 'error' && styles.error, !action && styles.passThrough]}>
       <Icon size={sizes.iconLarge} color={colors.textInverse} />
-      <ThemedText variant="bodyStrong" color="textInverse" style={styles.message}>
+      <ThemedText role="alert" variant="bodyStrong" color="textInverse" style={styles.message}>
         {message}
       </ThemedText>
+      {action && (
+        <Button
+          label={action.label}
+          variant="secondary"
+          size="compact"
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        />
+      )}
     </View>
   );
 }
 
-const TOAST_RENDERERS: ToastConfig = {
-  success: ({ text1, isVisible }) => (
-    <ToastMessage
-      message={text1}
-      isVisible={isVisible}
-      icon={CircleCheck}
-      backgroundColor={colors.primaryStrong}
-    />
-  ),
-  error: ({ text1, isVisible }) => (
-    <ToastMessage
-      message={text1}
-      isVisible={isVisible}
-      icon={CircleAlert}
-      backgroundColor={tones.danger.foreground}
-    />
-  ),
-};
+const TOAST_RENDERERS = { success: renderToast, error: renderToast };
 
 /** Mount once, inside SafeAreaProvider and after BottomSheetModalProvider, so toasts cover sheets. */
 export function ToastHost() {
@@ -57,15 +51,20 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   toast: {
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginHorizontal: spacing.gutter,
+    minHeight: sizes.button,
+    marginHorizontal: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
-    pointerEvents: 'none',
+    backgroundColor: colors.primaryStrong,
     ...shadows.floating,
   },
-  message: { flexShrink: 1 },
+  error: { backgroundColor: tones.danger.foreground },
+  // The toast covers the header, whose controls must stay usable.
+  passThrough: { pointerEvents: 'none' },
+  message: { flex: 1 },
 });
