@@ -1,0 +1,1 @@
+"""Lakeside Home Health, a fictitious agency in Washington, DC."""

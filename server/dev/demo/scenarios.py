@@ -1,0 +1,125 @@
+"""The visits around the current time: one for each Monitor badge, and the days ahead."""
+
+from datetime import UTC, datetime, time, timedelta
+from functools import partial
+
+from dev.demo import patients
+from dev.demo.agency import TIMEZONE
+from dev.demo.people import (
+    CATHETER_CARE,
+    GAIT_TRAINING,
+    GRACE,
+    IV_THERAPY,
+    LENA,
+    MARCUS,
+    MEDICATION_REVIEW,
+    OWEN,
+    PRIYA,
+    WOUND_CARE,
+)
+from dev.demo.visits import DemoVisit
+from homerounds.clock import get_local_date
+from homerounds.visits.models import Status, Urgency
+
+
+def build_scenarios(now: datetime) -> dict[str, DemoVisit]:
+    quarter_hour = now.replace(minute=now.minute // 15 * 15, second=0, microsecond=0)
+
+    def add_minutes(minutes: int) -> datetime:
+        return quarter_hour + timedelta(minutes=minutes)
+
+    def add_days(days: int, *, hour: int) -> datetime:
+        day = get_local_date(now, TIMEZONE) + timedelta(days=days)
+        return datetime.combine(day, time(hour), TIMEZONE).astimezone(UTC)
+
+    accepted = {Status.ACCEPTED: add_minutes(-234)}
+    build_visit = partial(
+        DemoVisit, provider=PRIYA, skills=(WOUND_CARE,), created_at=add_minutes(-238)
+    )
+    return {
+        "late": build_visit(
+            patient=patients.ROSA,
+            window_start=add_minutes(-75),
+            transitions=accepted | {Status.EN_ROUTE: add_minutes(-28)},
+            notes="Change the dressing on the left heel.",
+        ),
+        "at_risk": build_visit(
+            patient=patients.EDITH,
+            provider=MARCUS,
+            skills=(GAIT_TRAINING,),
+            window_start=add_minutes(15),
+            duration_min=60,
+            transitions=accepted,
+            notes="Second week after a hip replacement.",
+        ),
+        "unfilled": build_visit(
+            patient=patients.HAROLD,
+            skills=(IV_THERAPY,),
+            window_start=add_minutes(90),
+            window_min=90,
+            duration_min=60,
+        ),
+        "expired": build_visit(
+            patient=patients.IRENE,
+            skills=(CATHETER_CARE,),
+            window_start=add_minutes(-120),
+            transitions={Status.EXPIRED: add_minutes(-120)},
+        ),
+        "checked_in": build_visit(
+            patient=patients.JUNE,
+            provider=LENA,
+            skills=(MEDICATION_REVIEW,),
+            window_start=add_minutes(-15),
+            duration_min=60,
+            transitions=accepted
+            | {Status.EN_ROUTE: add_minutes(-32), Status.CHECKED_IN: add_minutes(-6)},
+        ),
+        "en_route": build_visit(
+            patient=patients.GEORGE,
+            provider=GRACE,
+            skills=(CATHETER_CARE,),
+            window_start=add_minutes(15),
+            window_min=120,
+            transitions=accepted | {Status.EN_ROUTE: add_minutes(-4)},
+        ),
+        "accepted_later": build_visit(
+            patient=patients.ARTHUR, window_start=add_minutes(270), transitions=accepted
+        ),
+        "accepted_tomorrow": build_visit(
+            patient=patients.CLARA, window_start=add_days(1, hour=9), transitions=accepted
+        ),
+        "accepted_for_owen": build_visit(
+            patient=patients.WALTER,
+            provider=MARCUS,
+            skills=(GAIT_TRAINING,),
+            owner=OWEN,
+            window_start=add_minutes(180),
+            transitions=accepted,
+        ),
+        "open_urgent": build_visit(
+            patient=patients.JUNE,
+            skills=(IV_THERAPY,),
+            window_start=add_minutes(165),
+            window_min=105,
+            duration_min=90,
+            urgency=Urgency.URGENT,
+            notes="Home from hospital today. First antibiotic infusion.",
+        ),
+        "open_later": build_visit(patient=patients.WALTER, window_start=add_minutes(345)),
+        "open_tomorrow": build_visit(
+            patient=patients.GEORGE, window_start=add_days(1, hour=13), window_min=90
+        ),
+        "open_in_two_days": build_visit(
+            patient=patients.ARTHUR,
+            skills=(WOUND_CARE, IV_THERAPY),
+            window_start=add_days(2, hour=13),
+            window_min=120,
+            duration_min=60,
+        ),
+        "open_in_three_days": build_visit(
+            patient=patients.EDITH,
+            skills=(IV_THERAPY,),
+            window_start=add_days(3, hour=8),
+            duration_min=30,
+        ),
+    }

@@ -1,0 +1,13 @@
+from dev.demo.agency import get_or_create_agency
+from dev.demo.current_visits import refresh_current_visits
+from dev.demo.history import add_history
+from homerounds.context import AppContext
+
+
+async def seed_demo(context: AppContext) -> None:
+    """Create the demo or bring it up to date, keeping everything that a developer made."""
+    now = context.clock.get_time()
+    async with context.database.begin_transaction() as session:
+        organisation = await get_or_create_agency(session, now)
+        await add_history(session, organisation, now)
+        await refresh_current_visits(session, organisation, now)

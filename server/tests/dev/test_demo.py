@@ -1,0 +1,120 @@
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import func, select
+
+from dev.demo.people import DANA, DEMO_PASSWORD, GRACE, LOGINS, MARCUS, PRIYA
+from dev.demo.seed import seed_demo
+from homerounds.visits.models import Status, StatusEvent, VisitRequest
+from tests.factories import SignedInUser
+
+BADGES = {"on_time", "at_risk", "late", "unfilled"}
+
+
+@pytest.fixture
+def sign_in(client, factory):
+    async def sign_in_as(person):
+        response = await client.post(
+            "/auth/login", json={"email": person.email, "password": DEMO_PASSWORD}
+        )
+        account = response.raise_for_status().json()
+        token = account["token"]
+        org_id = account["user"]["orgId"]
+        return SignedInUser(person.id, org_id, person.email, token, factory.create_client(token))
+
+    return sign_in_as
+
+
+async def list_items(user, path):
+    return (await user.client.get(path)).raise_for_status().json()["items"]
+
+
+async def count_rows(factory, model):
+    [row_count] = await factory.select_rows(select(func.count()).select_from(model))
+    return row_count
+
+
+async def test_every_printed_login_signs_in(context, client):
+    await seed_demo(context)
+
+    responses = [
+        await client.post("/auth/login", json={"email": person.email, "password": DEMO_PASSWORD})
+        for person, _ in LOGINS
+    ]
+
+    assert [response.status_code for response in responses] == [200] * len(LOGINS)
+
+
+async def test_history_covers_a_month(context, factory, clock):
+    await seed_demo(context)
+
+    [oldest] = await factory.select_rows(select(func.min(VisitRequest.completed_at)))
+
+    assert clock.get_time() - oldest > timedelta(days=28)
+
+
+async def test_each_completed_visit_has_four_events(context, factory):
+    await seed_demo(context)
+
+    event_counts = await factory.select_rows(
+        select(func.count(StatusEvent.id))
+        .select_from(VisitRequest)
+        .outerjoin(StatusEvent)
+        .where(VisitRequest.status == Status.COMPLETED)
+        .group_by(VisitRequest.id)
+    )
+
+    assert set(event_counts) == {4}
+
+
+async def test_no_event_is_in_the_future(context, factory, clock):
+    clock.advance_time(timedelta(hours=5))
+    await seed_demo(context)
+
+    [latest] = await factory.select_rows(select(func.max(StatusEvent.at)))
+
+    assert latest <= clock.get_time()
+
+
+@pytest.mark.parametrize("model", [VisitRequest, StatusEvent])
+async def test_immediate_restart_adds_no_rows(context, factory, model):
+    await seed_demo(context)
+    expected_count = await count_rows(factory, model)
+
+    await seed_demo(context)
+
+    assert await count_rows(factory, model) == expected_count
+
+
+async def test_restart_keeps_a_request_that_a_developer_created(context, factory, clock, sign_in):
+    await seed_demo(context)
+    created = await factory.create_visit_request(await sign_in(DANA))
+    clock.advance_time(timedelta(days=1))
+
+    await seed_demo(context)
+
+    assert await factory.select_rows(
+        select(VisitRequest.window_start).where(VisitRequest.id == created.id)
+    ) == [created.window_start]
+
+
+@pytest.mark.parametrize("provider", [PRIYA, MARCUS, GRACE], ids=lambda provider: provider.email)
+async def test_restart_does_not_double_book_a_provider(context, factory, clock, sign_in, provider):
+    await seed_demo(context)
+    clock.advance_time(timedelta(days=5))
+    booked = await factory.create_visit_request(
+        await sign_in(DANA),
+        status=Status.ACCEPTED,
+        assigned_provider_id=provider.id,
+        window_start=clock.get_time() - timedelta(hours=2),
+        duration_min=480,
+    )
+
+    await seed_demo(context)
+
+    assert await factory.select_rows(
+        select(VisitRequest.id).where(
+            VisitRequest.assigned_provider_id == provider.id,
+            VisitRequest.window_start.between(booked.window_start, booked.visit_end),
+        )
+    ) == [booked.id]
