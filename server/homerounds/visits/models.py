@@ -2,7 +2,20 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index, UniqueConstraint, text
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Computed,
+    ForeignKey,
+    Identity,
+    Index,
+    Text,
+    UniqueConstraint,
+    column,
+    func,
+    literal_column,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -26,8 +39,45 @@ class Urgency(StrEnum):
     URGENT = "urgent"
 
 
+class Action(StrEnum):
+    """What causes a status transition."""
+
+    ACCEPT = "accept"
+    START_TRAVEL = "start_travel"
+    CHECK_IN = "check_in"
+    COMPLETE = "complete"
+    WITHDRAW = "withdraw"
+    RELEASE = "release"
+    CANCEL = "cancel"
+    MARK_MISSED = "mark_missed"
+    EXPIRE = "expire"
+    REOPEN = "reopen"
+
+
+class MissedReasonCode(StrEnum):
+    NOT_HOME = "not_home"
+    REFUSED = "refused"
+    HOSPITALISED = "hospitalised"
+    UNSAFE = "unsafe"
+    OTHER = "other"
+
+
+class LocationVerdict(StrEnum):
+    AT_ADDRESS = "at_address"
+    AWAY = "away"
+    INCONCLUSIVE = "inconclusive"
+    NOT_SHARED = "not_shared"
+
+
 # A visit in one of these statuses occupies its provider's time.
 ACTIVE_STATUSES = (Status.ACCEPTED, Status.EN_ROUTE, Status.CHECKED_IN)
+UNFINISHED_STATUSES = (Status.OPEN, *ACTIVE_STATUSES)
+
+
+def fold_name(name: ColumnElement[str]) -> ColumnElement[str]:
+    """Return `name` in lower case, without accents, apostrophes, commas and full stops."""
+    decomposed = func.normalize(name, literal_column("NFKD"))
+    return func.regexp_replace(func.lower(decomposed), r"[\u0300-\u036f'’,.]", "", "g", type_=Text)
 
 
 class VisitRequest(Base):
@@ -36,6 +86,23 @@ class VisitRequest(Base):
         UniqueConstraint("org_id", "number"),
         UniqueConstraint("created_by", "draft_id"),
         Index(None, "owner_id", "window_start"),
+        Index(None, "org_id", "window_start"),
+        Index(None, "assigned_provider_id", "window_start"),
+        Index(None, "owner_id", "status", "urgency", "window_start"),
+        Index(None, "org_id", "status", "urgency", "window_start"),
+        Index(None, "org_id", "expired_at", postgresql_where=text("expired_at IS NOT NULL")),
+        Index(None, "series_id", postgresql_where=text("series_id IS NOT NULL")),
+        Index(
+            None,
+            "patient_search_name",
+            postgresql_using="gin",
+            postgresql_ops={"patient_search_name": "gin_trgm_ops"},
+        ),
+        Index(
+            "ix_visit_requests_unfinished",
+            "window_start",
+            postgresql_where=text("status IN ('open', 'accepted', 'en_route', 'checked_in')"),
+        ),
         Index(
             "ix_visit_requests_open",
             "org_id",
@@ -56,9 +123,16 @@ class VisitRequest(Base):
     number: Mapped[int]
     created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # In a series, only the first request has these two.
     draft_id: Mapped[UUID | None]
+    # SHA-256 of the body that created the request, which identifies a retry.
+    draft_digest: Mapped[str | None]
+    series_id: Mapped[UUID | None]
 
     patient_name: Mapped[str]
+    patient_search_name: Mapped[str] = mapped_column(
+        Computed(fold_name(column("patient_name")), persisted=True)
+    )
     patient_phone: Mapped[str]
     address: Mapped[str]
     address_unit: Mapped[str] = mapped_column(default="")
@@ -91,17 +165,22 @@ class VisitRequest(Base):
     sent_alerts: Mapped[list[str]] = mapped_column(default=list)
     accepted_at: Mapped[datetime | None]
     en_route_at: Mapped[datetime | None]
+    # An estimate, made when the provider starts travel.
+    expected_arrival_at: Mapped[datetime | None]
     checked_in_at: Mapped[datetime | None]
     completed_at: Mapped[datetime | None]
     cancelled_at: Mapped[datetime | None]
+    expired_at: Mapped[datetime | None]
     cancel_reason: Mapped[str | None]
+    # Set on a cancelled request whose visit was missed.
+    missed_reason_code: Mapped[MissedReasonCode | None]
     visit_note: Mapped[str | None]
 
     version: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
 
-    # Reads `visit_end` back with each write.
+    # Reads the computed columns back with each write.
     __mapper_args__ = {"eager_defaults": True}  # noqa: RUF012 (declared by DeclarativeBase)
 
 
@@ -111,9 +190,26 @@ class StatusEvent(Base):
     # Sequential, so that events with equal timestamps keep their order.
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     request_id: Mapped[UUID] = mapped_column(ForeignKey("visit_requests.id"), index=True)
+    action: Mapped[Action]
     from_status: Mapped[Status]
     to_status: Mapped[Status]
     # Null for an automatic transition.
     actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     at: Mapped[datetime]
     reason: Mapped[str | None]
+
+    # Null until the provider's phone reports a position for this event.
+    position_reported_at: Mapped[datetime | None]
+    # For the start of travel. The position that it was estimated from is not stored.
+    expected_arrival_at: Mapped[datetime | None]
+    # For check-in and completion.
+    location_verdict: Mapped[LocationVerdict | None]
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    accuracy_m: Mapped[int | None]
+    distance_m: Mapped[int | None]
+
+
+def has_status(*statuses: Status) -> ColumnElement[bool]:
+    """Compare with SQL literals, so that a prepared statement can use the partial indexes."""
+    return VisitRequest.status.in_([literal_column(f"'{status}'") for status in statuses])
