@@ -1,6 +1,7 @@
+from datetime import date
 from enum import StrEnum
 from typing import TypedDict
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey
 from sqlalchemy.dialects.postgresql import INT4MULTIRANGE, JSONB, Range
@@ -38,3 +39,14 @@ class ProviderProfile(Base):
     availability: Mapped[list[StoredSlot]] = mapped_column(JSONB)
     # The same slots merged, in wall-clock minutes from Sunday 00:00, for matching.
     available_minutes: Mapped[list[Range[int]]] = mapped_column(INT4MULTIRANGE, default=list)
+
+
+class TimeOff(Base):
+    """Whole days in the organisation's timezone. Both dates are inclusive."""
+
+    __tablename__ = "time_off"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    start_date: Mapped[date]
+    end_date: Mapped[date]
