@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../theme';
 
-const MIN_BUTTON_WIDTH = 120;
+const MIN_BUTTON_WIDTH = 132;
 
 type ButtonRowProps = { children: ReactNode };
 

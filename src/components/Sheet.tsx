@@ -1,5 +1,4 @@
 import {
-  BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
@@ -12,11 +11,11 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '../theme';
+import { SheetBackdrop } from './SheetBackdrop';
 import { IsInsideSheetContext } from './sheetContext';
 import { ThemedText } from './ThemedText';
 
@@ -49,7 +48,6 @@ function PresentedSheet({
   isDismissible = true,
   children,
 }: Omit<SheetProps, 'isOpen'>) {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   useAndroidBackButton(onClose);
@@ -67,18 +65,8 @@ function PresentedSheet({
   }
 
   const renderBackdrop = useCallback(
-    (props: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        pressBehavior={isDismissible ? 'close' : 'none'}
-        accessible={isDismissible}
-        accessibilityLabel={t('actions.close')}
-        style={[props.style, styles.backdrop]}
-      />
-    ),
-    [isDismissible, t],
+    (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} isDismissible={isDismissible} />,
+    [isDismissible],
   );
 
   return (
@@ -146,7 +134,6 @@ function useAndroidBackButton(onPress: () => void): void {
 
 const styles = StyleSheet.create({
   container: { pointerEvents: 'box-none' },
-  backdrop: { backgroundColor: colors.backdrop },
   background: { borderRadius: radii.sheet, backgroundColor: colors.surface },
   handle: { width: 40, backgroundColor: colors.borderStrong },
   content: { gap: spacing.cardPadding, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },

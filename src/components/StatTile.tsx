@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CHROME_MAX_FONT_SCALE, colors, radii, sizes, spacing, tones, type Tone } from '../theme';
+import { CHROME_MAX_FONT_SCALE, colors, radii, spacing, tones, type Tone } from '../theme';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
@@ -48,7 +48,7 @@ export function StatTile({
         >
           {value}
         </ThemedText>
-        {Icon && <Icon size={sizes.icon} color={foreground} />}
+        {Icon && <Icon size={16} color={foreground} />}
       </View>
       <ThemedText variant="caption" color="textMuted" maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}>
         {label}
@@ -65,24 +65,25 @@ export function StatTile({
 }
 
 const styles = StyleSheet.create({
-  // Tiles share a row equally where they fit; a long value takes the width it needs.
   tile: {
     flexGrow: 1,
-    minWidth: '20%',
     maxWidth: '100%',
     gap: spacing.xxs,
-    padding: 9,
+    paddingVertical: 10,
+    paddingLeft: 10,
+    paddingRight: 6,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,
   },
-  card: { backgroundColor: colors.surface },
+  card: { flexBasis: 0, backgroundColor: colors.surface },
+  // Inset tiles hold words, so each takes the width that it needs.
   inset: { backgroundColor: colors.field },
   valueRow: {
     flexDirection: 'row',
     alignItems: 'center',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: spacing.xxs,
   },
   value: { flexShrink: 1 },
 });

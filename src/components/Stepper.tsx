@@ -65,6 +65,6 @@ export function Stepper({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   label: { flexGrow: 1, flexShrink: 1 },
-  controls: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.xs },
-  value: { flexShrink: 1, minWidth: 66 },
+  controls: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.xxs },
+  value: { flexShrink: 1, minWidth: 58 },
 });

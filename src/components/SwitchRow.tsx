@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Switch } from 'react-native';
 
-import { colors } from '../theme';
+import { colors, tones } from '../theme';
 import { ListRow } from './ListRow';
 
 type SwitchRowProps = {
@@ -24,7 +24,7 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
           onValueChange={onChange}
           disabled={disabled}
           hitSlop={10}
-          trackColor={{ false: colors.borderStrong, true: colors.primary }}
+          trackColor={{ false: colors.borderStrong, true: tones.success.foreground }}
           thumbColor={colors.surface}
           ios_backgroundColor={colors.borderStrong}
         />
