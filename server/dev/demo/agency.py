@@ -3,13 +3,13 @@
 from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from sqlalchemy.dialects.postgresql import Range
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.ids import build_demo_id
 from dev.demo.people import CASE_MANAGERS, DANA, DEMO_PASSWORD, PROVIDERS, Person, Provider
 from homerounds.accounts.models import Organisation, Role, User
 from homerounds.accounts.passwords import hash_password
+from homerounds.providers.availability import build_available_minutes
 from homerounds.providers.models import ProviderProfile, StoredSlot
 
 ORGANISATION_ID = build_demo_id("organisation")
@@ -73,12 +73,5 @@ def build_profile(provider: Provider) -> ProviderProfile:
         base_lng=provider.base.lng,
         radius_km=provider.radius_km,
         availability=slots,
-        available_minutes=[
-            Range(
-                week + slot["weekday"] * 1440 + slot["start_minute"],
-                week + slot["weekday"] * 1440 + slot["end_minute"],
-            )
-            for week in (0, 10080)
-            for slot in slots
-        ],
+        available_minutes=build_available_minutes(slots),
     )

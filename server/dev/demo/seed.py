@@ -1,6 +1,7 @@
 from dev.demo.agency import get_or_create_agency
 from dev.demo.current_visits import refresh_current_visits
 from dev.demo.history import add_history
+from dev.demo.records import refresh_record_requests
 from homerounds.context import AppContext
 
 
@@ -11,3 +12,4 @@ async def seed_demo(context: AppContext) -> None:
         organisation = await get_or_create_agency(session, now)
         await add_history(session, organisation, now)
         await refresh_current_visits(session, organisation, now)
+        await refresh_record_requests(session, now)

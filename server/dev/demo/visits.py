@@ -11,9 +11,26 @@ from dev.demo.agency import ORGANISATION_ID
 from dev.demo.patients import Patient
 from dev.demo.people import DANA, Person, Provider
 from homerounds.accounts.models import Organisation
-from homerounds.visits.models import Status, StatusEvent, Urgency, VisitRequest
+from homerounds.visits.models import (
+    Action,
+    LocationVerdict,
+    Status,
+    StatusEvent,
+    Urgency,
+    VisitRequest,
+)
 
 CANCEL_REASON = "The family asked to move the visit."
+ESTIMATED_TRAVEL_TIME = timedelta(minutes=35)
+LATITUDE_DEGREES_IN_40_M = 0.00036
+ACTION_BY_STATUS = {
+    Status.ACCEPTED: Action.ACCEPT,
+    Status.EN_ROUTE: Action.START_TRAVEL,
+    Status.CHECKED_IN: Action.CHECK_IN,
+    Status.COMPLETED: Action.COMPLETE,
+    Status.CANCELLED: Action.CANCEL,
+    Status.EXPIRED: Action.EXPIRE,
+}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -40,6 +57,11 @@ class DemoVisit:
     @property
     def version(self) -> int:
         return 1 + len(self.transitions)
+
+    @property
+    def expected_arrival_at(self) -> datetime | None:
+        en_route_at = self.transitions.get(Status.EN_ROUTE)
+        return en_route_at + ESTIMATED_TRAVEL_TIME if en_route_at else None
 
 
 def allocate_number(organisation: Organisation) -> int:
@@ -75,9 +97,11 @@ def build_request(visit: DemoVisit, *, request_id: UUID, number: int) -> VisitRe
         sent_alerts=[],
         accepted_at=visit.transitions.get(Status.ACCEPTED),
         en_route_at=visit.transitions.get(Status.EN_ROUTE),
+        expected_arrival_at=visit.expected_arrival_at,
         checked_in_at=visit.transitions.get(Status.CHECKED_IN),
         completed_at=visit.transitions.get(Status.COMPLETED),
         cancelled_at=visit.transitions.get(Status.CANCELLED),
+        expired_at=visit.transitions.get(Status.EXPIRED),
         cancel_reason=CANCEL_REASON if visit.status == Status.CANCELLED else None,
         visit_note=visit.visit_note,
         version=visit.version,
@@ -87,15 +111,29 @@ def build_request(visit: DemoVisit, *, request_id: UUID, number: int) -> VisitRe
 
 
 def add_status_events(session: AsyncSession, visit: DemoVisit, request_id: UUID) -> None:
-    actor_ids = {Status.CANCELLED: visit.owner.id, Status.EXPIRED: None}
-    session.add_all(
-        StatusEvent(
+    for from_status, to_status in pairwise([Status.OPEN, *visit.transitions]):
+        event = StatusEvent(
             request_id=request_id,
+            action=ACTION_BY_STATUS[to_status],
             from_status=from_status,
             to_status=to_status,
-            actor_id=actor_ids.get(to_status, visit.provider.id),
+            actor_id=visit.provider.id,
             at=visit.transitions[to_status],
-            reason=CANCEL_REASON if to_status == Status.CANCELLED else None,
         )
-        for from_status, to_status in pairwise([Status.OPEN, *visit.transitions])
-    )
+        match to_status:
+            case Status.EN_ROUTE:
+                event.position_reported_at = event.at
+                event.expected_arrival_at = visit.expected_arrival_at
+            case Status.CHECKED_IN | Status.COMPLETED:
+                event.position_reported_at = event.at
+                event.location_verdict = LocationVerdict.AT_ADDRESS
+                event.lat = visit.patient.location.lat + LATITUDE_DEGREES_IN_40_M
+                event.lng = visit.patient.location.lng
+                event.accuracy_m = 15
+                event.distance_m = 40
+            case Status.CANCELLED:
+                event.actor_id = visit.owner.id
+                event.reason = CANCEL_REASON
+            case Status.EXPIRED:
+                event.actor_id = None
+        session.add(event)
