@@ -3,12 +3,12 @@
 from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from homerounds.places.geometry import KM_PER_DEGREE
 from homerounds.places.models import POSITION_SQL
 
 UNKNOWN_NEIGHBOURHOOD = "Area not listed"
 MAX_ADDRESS_DISTANCE_KM = 0.5
 MAX_POSTCODE_DISTANCE_KM = 80
-KM_PER_DEGREE = 111.195
 
 # The indexes order by degrees, which overstate east-west distances, so the nearest few entries
 # of each table are ordered again by kilometres.

@@ -1,0 +1,131 @@
+"""Turns a source's record into an address row, or names the reason for skipping it."""
+
+import re
+from collections.abc import Mapping
+from dataclasses import dataclass
+from functools import lru_cache
+from typing import NamedTuple
+
+from homerounds.places.candidates import AddressRow
+from homerounds.places.geometry import Position, estimate_distance_km
+from homerounds.places.words import DIRECTIONS, build_key
+
+MAX_FIELD_LENGTH = 100
+# Beyond this distance from a ZIP code's centre, the same digits are another country's postcode.
+MAX_ZIP_DISTANCE_KM = 300
+# A spreadsheet saves 02139 as 2139, 2139.0 or '02139, and may drop the hyphen of ZIP+4.
+ZIP_CODE_PATTERN = re.compile(r"'?([0-9]{3,5})(?:[- ]?[0-9]{4})?(?:[.,]0+)?")
+DECIMAL_ZEROS_PATTERN = re.compile(r"[.,]0+$")
+MISSING_VALUES = {"n/a", "#n/a", "na", "null", "<null>", "none", "nan", "-"}
+
+
+class SourceRecord(NamedTuple):
+    """The text of one record. With no `number`, `street` includes the house number."""
+
+    number: str = ""
+    street: str = ""
+    city: str = ""
+    region: str = ""
+    postcode: str = ""
+    neighbourhood: str = ""
+    lat: str = ""
+    lng: str = ""
+
+
+class ZipArea(NamedTuple):
+    city: str
+    region: str
+    centre: Position
+
+
+class InvalidRecordError(Exception):
+    """The message is the reason that the import report shows."""
+
+
+def clean_text(text: str) -> str:
+    cleaned_text = " ".join(text.split())
+    if len(cleaned_text) > MAX_FIELD_LENGTH:
+        raise InvalidRecordError(f"a value is longer than {MAX_FIELD_LENGTH} characters")
+    if "\x00" in cleaned_text:
+        raise InvalidRecordError("a value contains a NUL character")
+    return "" if cleaned_text.lower() in MISSING_VALUES else cleaned_text
+
+
+@lru_cache(maxsize=50_000)
+def normalise_name(text: str) -> tuple[str, str]:
+    """Return `text` for display, capitalised if it has one letter case, and its search key."""
+    name = clean_text(text)
+    if name.isupper() or name.islower():
+        name = " ".join(
+            word.upper()
+            if word in DIRECTIONS.values()
+            else word
+            if word[0].isdigit()
+            else word.title()
+            for word in name.lower().split()
+        )
+    return name, build_key(name)
+
+
+def parse_position(record: SourceRecord) -> Position:
+    if not record.lat.strip() or not record.lng.strip():
+        raise InvalidRecordError("no coordinates")
+    try:
+        lat, lng = (
+            float(text.replace(",", ".").replace("\N{MINUS SIGN}", "-"))
+            for text in (record.lat, record.lng)
+        )
+    except ValueError as error:
+        raise InvalidRecordError("coordinates are not decimal numbers") from error
+    if not (-90 <= lat <= 90 and -180 <= lng <= 180):
+        raise InvalidRecordError("coordinates are not a latitude and longitude in degrees")
+    if lat == 0 or lng == 0:
+        raise InvalidRecordError("no coordinates")
+    return Position(lat, lng)
+
+
+@dataclass(frozen=True)
+class AddressBuilder:
+    zip_areas: Mapping[str, ZipArea]
+    default_city: str = ""
+    default_region: str = ""
+
+    def resolve_postcode(self, text: str, position: Position) -> tuple[str, ZipArea | None]:
+        """Return the postcode, and its area if it is a known ZIP code near `position`."""
+        postcode = clean_text(text).upper()
+        match = ZIP_CODE_PATTERN.fullmatch(postcode)
+        if match and (area := self.zip_areas.get(zip_code := match[1].zfill(5))):
+            if estimate_distance_km(area.centre, position) <= MAX_ZIP_DISTANCE_KM:
+                return zip_code, area
+            for mistake in (
+                Position(position.lng, position.lat),
+                Position(position.lat, -position.lng),
+            ):
+                if estimate_distance_km(area.centre, mistake) <= MAX_ZIP_DISTANCE_KM:
+                    raise InvalidRecordError("coordinates are swapped or lack their minus sign")
+        return postcode, None
+
+    def build_address(self, record: SourceRecord) -> AddressRow:
+        position = parse_position(record)
+        street, street_key = normalise_name(record.street)
+        if not street_key:
+            raise InvalidRecordError("no street")
+        number = DECIMAL_ZEROS_PATTERN.sub("", clean_text(record.number)).upper()
+        if number:
+            street, street_key = f"{number} {street}", f"{build_key(number)} {street_key}".strip()
+        if not any(word.isdigit() and word.strip("0") for word in street_key.split()[:2]):
+            raise InvalidRecordError("no house number")
+
+        postcode, area = self.resolve_postcode(record.postcode, position)
+        city = normalise_name(record.city)[0] or self.default_city or (area.city if area else "")
+        if not city and not postcode:
+            raise InvalidRecordError("no city or postcode (supply one with --city)")
+        region = clean_text(record.region) or self.default_region or (area.region if area else "")
+        region = region.upper() if len(region) <= 3 else normalise_name(region)[0]
+        locality_key = " ".join(
+            key for part in (city, region, postcode) if (key := normalise_name(part)[1])
+        )
+        neighbourhood = normalise_name(record.neighbourhood)[0]
+        return AddressRow(
+            street_key, locality_key, street, city, region, postcode, neighbourhood, *position
+        )
