@@ -1,0 +1,3 @@
+import type { RegisterRoutes } from '../SessionRouter';
+
+export const registerAccountRoutes: RegisterRoutes<object> = () => ({});

@@ -1,0 +1,3 @@
+import type { RegisterRoutes } from '../SessionRouter';
+
+export const registerAdminRoutes: RegisterRoutes<object> = () => ({});

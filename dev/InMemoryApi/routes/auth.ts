@@ -1,0 +1,3 @@
+import type { RegisterRoutes } from '../SessionRouter';
+
+export const registerAuthRoutes: RegisterRoutes<object> = () => ({});

@@ -1,0 +1,3 @@
+import type { RegisterRoutes } from '../SessionRouter';
+
+export const registerManagerRoutes: RegisterRoutes<object> = () => ({});

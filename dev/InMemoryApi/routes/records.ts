@@ -1,0 +1,3 @@
+import type { RegisterRoutes } from '../SessionRouter';
+
+export const registerRecordsRoutes: RegisterRoutes<object> = () => ({});

@@ -1,0 +1,12 @@
+export { useCachedQuery } from './useCachedQuery';
+export { useDebouncedValue } from './useDebouncedValue';
+export { useDiscardGuard } from './useDiscardGuard';
+export { useDraft } from './useDraft';
+export { useFormSubmit } from './useFormSubmit';
+export { useIsOnline } from './useIsOnline';
+export { useNow } from './useNow';
+export { type PagedQueryState, usePagedQuery } from './usePagedQuery';
+export type { QueryState } from './useQueryState';
+export { type Session, useSession } from './useSession';
+export { useSubmit } from './useSubmit';
+export { useTimeContext } from './useTimeContext';

@@ -1,0 +1,123 @@
+import { useIsFocused } from '@react-navigation/native';
+import { defaultSerializeQueryArgs, type SubscriptionOptions } from '@reduxjs/toolkit/query';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { type ApiError, toApiError } from '../api';
+import { selectServerClockOffsetMs, useAppDispatch, useAppSelector } from '../store';
+import { queryCached, queryEvicted, selectCachedQuery } from '../store/queryCacheSlice';
+
+export const POLLING_INTERVAL_MS = 30_000;
+const ACCESS_DENIED_STATUSES = [403, 404];
+
+export interface QueryOptions {
+  /** Set to false for searches and other results that are of no use offline. */
+  isPersisted?: boolean;
+  isPolled?: boolean;
+}
+
+export interface QueryState<Data> {
+  /** The latest response, else the last one stored on the device. */
+  data: Data | undefined;
+  /** Why the latest attempt failed. `data` can still be present. */
+  error: ApiError | undefined;
+  /** True while there is nothing to show yet. */
+  isLoading: boolean;
+  /** True only during `refresh`, not during a background refetch. */
+  isRefreshing: boolean;
+  refresh: () => void;
+  /** Server time at which `data` arrived. */
+  updatedAt: Date | undefined;
+}
+
+/** The fields of an RTK Query hook's result that `useQueryState` reads. */
+export interface RawQueryResult<Data> {
+  currentData?: Data;
+  error?: unknown;
+  fulfilledTimeStamp?: number;
+  isFetching: boolean;
+  isUninitialized: boolean;
+  refetch: () => PromiseLike<unknown>;
+}
+
+export type RefetchOptions = SubscriptionOptions & { refetchOnMountOrArgChange: boolean };
+
+/** Polls only while the screen is focused and the app is in the foreground. */
+export function useRefetchOptions({ isPolled = true }: QueryOptions): RefetchOptions {
+  const isFocused = useIsFocused();
+  return {
+    pollingInterval: isPolled && isFocused ? POLLING_INTERVAL_MS : 0,
+    skipPollingIfUnfocused: true,
+    refetchOnFocus: isFocused,
+    refetchOnMountOrArgChange: true,
+  };
+}
+
+export function createCacheKey(endpointName: string, queryArgs: unknown): string {
+  // The serialiser sorts object keys and does not read `endpointDefinition`.
+  return defaultSerializeQueryArgs({
+    endpointName,
+    queryArgs,
+    endpointDefinition: undefined as never,
+  });
+}
+
+/** Combines a query's result with the copy stored under `cacheKey`; null stores nothing. */
+export function useQueryState<Data>(
+  result: RawQueryResult<Data>,
+  cacheKey: string | null,
+): QueryState<Data> {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const clockOffsetMs = useAppSelector(selectServerClockOffsetMs);
+  const { currentData, fulfilledTimeStamp, isFetching, isUninitialized } = result;
+  const stored = useAppSelector((state) =>
+    currentData === undefined ? selectCachedQuery(state, cacheKey) : undefined,
+  );
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const error = result.error === undefined ? undefined : toApiError(result.error);
+  const isAccessDenied = error?.kind === 'refused' && ACCESS_DENIED_STATUSES.includes(error.status);
+  const updatedAtMs =
+    currentData !== undefined && fulfilledTimeStamp !== undefined
+      ? fulfilledTimeStamp + clockOffsetMs
+      : stored?.updatedAt;
+
+  useEffect(() => {
+    if (cacheKey === null) {
+      return;
+    }
+    if (isAccessDenied) {
+      dispatch(queryEvicted(cacheKey));
+    } else if (currentData !== undefined && updatedAtMs !== undefined) {
+      dispatch(queryCached({ key: cacheKey, data: currentData, updatedAt: updatedAtMs }));
+    }
+  }, [dispatch, cacheKey, currentData, updatedAtMs, isAccessDenied]);
+
+  const refetchIfIdle = useEffectEvent(() => {
+    if (!isUninitialized && !isFetching) {
+      void result.refetch();
+    }
+  });
+  useEffect(() => {
+    if (isFocused) {
+      refetchIfIdle();
+    }
+  }, [isFocused]);
+
+  function refresh(): void {
+    if (!isUninitialized) {
+      setIsRefreshing(true);
+      void result.refetch().then(() => setIsRefreshing(false));
+    }
+  }
+
+  const data = isAccessDenied ? undefined : (currentData ?? (stored?.data as Data | undefined));
+  return {
+    data,
+    error,
+    isLoading: data === undefined && !isUninitialized && (isFetching || error === undefined),
+    isRefreshing,
+    refresh,
+    updatedAt: data === undefined || updatedAtMs === undefined ? undefined : new Date(updatedAtMs),
+  };
+}

@@ -1,0 +1,3 @@
+export { ConnectionBanner } from './ConnectionBanner';
+export { DateTimeField } from './DateTimeField';
+export { QueryView } from './QueryView';

@@ -1,0 +1,10 @@
+import type { AreaRoutes } from '../../navigation/types';
+
+export type NotificationsParamList = {
+  Notifications: undefined;
+};
+
+export const notificationsRoutes: AreaRoutes<NotificationsParamList> = {
+  screens: {},
+  homeLists: [],
+};

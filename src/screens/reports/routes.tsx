@@ -1,0 +1,8 @@
+import type { AreaRoutes } from '../../navigation/types';
+
+export type ReportsParamList = object;
+
+export const reportsRoutes: AreaRoutes<ReportsParamList> = {
+  screens: {},
+  homeLists: [],
+};

@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Linking, Share } from 'react-native';
+import { getCountry, getTimeZone } from 'react-native-localize';
+
+import type { Services } from '../types';
+import { getApiUrl } from './apiUrl';
+import { fileSharing } from './fileSharing';
+import { createGeolocation } from './geolocation';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { createNetworkStatus } from './networkStatus';
+import { photoPicker } from './photoPicker';
+import { secureStorage } from './secureStorage';
+
+export function createNativeServices(): Services {
+  const apiUrl = getApiUrl();
+  return {
+    apiUrl,
+    httpAdapter: 'xhr',
+    secureStorage,
+    // The default instance is the one that iOS excludes from backups.
+    keyValueStorage: AsyncStorage,
+    networkStatus: createNetworkStatus(apiUrl),
+    deviceLocale: { getTimezone: getTimeZone, getRegion: getCountry },
+    dateTimePicker: NativeDateTimePicker,
+    photoPicker,
+    geolocation: createGeolocation(),
+    fileSharing,
+    externalApps: {
+      shareText: async (message) => {
+        await Share.share({ message });
+      },
+      openSystemSettings: () => Linking.openSettings(),
+    },
+  };
+}

@@ -1,0 +1,98 @@
+import type { AxiosRequestConfig } from 'axios';
+import type { ComponentType } from 'react';
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface NetworkStatus {
+  /** Calls `listener` when connectivity may have changed. Returns the unsubscribe function. */
+  subscribe(listener: (isReachable: boolean) => void): () => void;
+}
+
+export interface DeviceLocale {
+  /** IANA name, such as `America/New_York`. */
+  getTimezone(): string;
+  /** ISO 3166-1 alpha-2 code, such as `US`. */
+  getRegion(): string;
+}
+
+export type DateTimeMode = 'date' | 'time' | 'datetime';
+
+/** The picker is open for as long as it is mounted. */
+export interface DateTimePickerProps {
+  mode: DateTimeMode;
+  label: string;
+  value: Date;
+  /** IANA timezone in which `value` is displayed and edited. */
+  timezone: string;
+  minimumDate?: Date;
+  onConfirm: (value: Date) => void;
+  onCancel: () => void;
+}
+
+export interface PickedPhoto {
+  /** Local URI for an `Image` preview. */
+  uri: string;
+  fileName: string;
+  sizeBytes: number;
+  /** The value to pass to `FormData.append`. */
+  formDataPart: Blob | { uri: string; name: string; type: string };
+}
+
+export type PhotoPickerResult =
+  { status: 'picked'; photos: PickedPhoto[] } | { status: 'cancelled' | 'denied' | 'failed' };
+
+export interface PhotoPicker {
+  /** Opens the photo library and scales the chosen photos down. `maxCount` must be at least 1. */
+  pickPhotos(maxCount: number): Promise<PhotoPickerResult>;
+}
+
+export interface Position {
+  lat: number;
+  lng: number;
+  accuracyM: number;
+}
+
+export interface Geolocation {
+  /** Resolves to null when permission is refused or no fix arrives in time. */
+  getPosition(): Promise<Position | null>;
+}
+
+export interface FileDownload {
+  url: string;
+  headers: Record<string, string>;
+  fileName: string;
+  mimeType: string;
+}
+
+export type FileSharingResult =
+  { status: 'shared' | 'unreachable' } | { status: 'refused'; httpStatus: number; body: unknown };
+
+export interface FileSharing {
+  /** Downloads to a temporary file, opens the share sheet, then deletes the file. */
+  shareDownload(download: FileDownload): Promise<FileSharingResult>;
+}
+
+export interface ExternalApps {
+  shareText(text: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+}
+
+/** Everything that depends on the device. The entry point passes it to `App`. */
+export interface Services {
+  /** Base URL of the API, without a trailing slash. */
+  apiUrl: string;
+  httpAdapter: AxiosRequestConfig['adapter'];
+  secureStorage: KeyValueStorage;
+  keyValueStorage: KeyValueStorage;
+  networkStatus: NetworkStatus;
+  deviceLocale: DeviceLocale;
+  dateTimePicker: ComponentType<DateTimePickerProps>;
+  photoPicker: PhotoPicker;
+  geolocation: Geolocation;
+  fileSharing: FileSharing;
+  externalApps: ExternalApps;
+}

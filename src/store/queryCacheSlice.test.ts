@@ -1,0 +1,44 @@
+import {
+  MAX_CACHE_ENTRY_COUNT,
+  MAX_CACHE_JSON_LENGTH,
+  queryCached,
+  queryCacheSlice,
+} from './queryCacheSlice';
+
+function cacheAll(entries) {
+  return entries
+    .map(([key, data]) => queryCached({ key, data, updatedAt: 0 }))
+    .reduce(queryCacheSlice.reducer, undefined)
+    .entries.map((entry) => entry.key);
+}
+
+describe('queryCacheSlice', () => {
+  it('evicts the oldest entry past the entry limit', () => {
+    const keys = cacheAll(
+      Array.from({ length: MAX_CACHE_ENTRY_COUNT + 1 }, (_, index) => [`key-${index}`, []]),
+    );
+
+    expect(keys).toHaveLength(MAX_CACHE_ENTRY_COUNT);
+    expect(keys).not.toContain('key-0');
+  });
+
+  it('evicts the oldest entry past the size limit', () => {
+    const data = 'x'.repeat(MAX_CACHE_JSON_LENGTH * 0.6);
+
+    expect(
+      cacheAll([
+        ['old', data],
+        ['new', data],
+      ]),
+    ).toEqual(['new']);
+  });
+
+  it('keeps the other entries when one response exceeds the size limit', () => {
+    expect(
+      cacheAll([
+        ['small', []],
+        ['oversized', 'x'.repeat(MAX_CACHE_JSON_LENGTH)],
+      ]),
+    ).toEqual(['small']);
+  });
+});

@@ -1,0 +1,32 @@
+import { combineSlices, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
+
+import { api } from '../api';
+import { accountSlice } from './accountSlice';
+import { connectionSlice } from './connectionSlice';
+import { draftsSlice } from './draftsSlice';
+import { queryCacheSlice } from './queryCacheSlice';
+import { sessionEnded, sessionSlice, sessionStarted } from './sessionSlice';
+
+const combinedReducer = combineSlices(
+  api,
+  accountSlice,
+  connectionSlice,
+  draftsSlice,
+  queryCacheSlice,
+  sessionSlice,
+);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+export const isSessionChange = isAnyOf(sessionStarted, sessionEnded);
+
+/** Resets every slice but `connection` when a session starts or ends. */
+export function rootReducer(
+  state: Partial<RootState> | undefined,
+  action: UnknownAction,
+): RootState {
+  return combinedReducer(
+    isSessionChange(action) ? { connection: state?.connection } : state,
+    action,
+  );
+}
