@@ -1,5 +1,11 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["health", "accounts"] as const;
+export const addTagTypes = [
+  "health",
+  "accounts",
+  "visits",
+  "places",
+  "records",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -34,6 +40,326 @@ const injectedRtkApi = api
         query: () => ({ url: `/me` }),
         providesTags: ["accounts"],
       }),
+      createRequest: build.mutation<
+        CreateRequestApiResponse,
+        CreateRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests`,
+          method: "POST",
+          body: queryArg.requestInput,
+        }),
+        invalidatesTags: ["visits"],
+      }),
+      listRequests: build.query<ListRequestsApiResponse, ListRequestsApiArg>({
+        query: (queryArg) => ({
+          url: `/requests`,
+          params: {
+            scope: queryArg.scope,
+            owner: queryArg.owner,
+            q: queryArg.q,
+            group: queryArg.group,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["visits"],
+      }),
+      createSeries: build.mutation<CreateSeriesApiResponse, CreateSeriesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/requests/series`,
+            method: "POST",
+            body: queryArg.seriesInput,
+          }),
+          invalidatesTags: ["visits"],
+        },
+      ),
+      previewSeries: build.query<PreviewSeriesApiResponse, PreviewSeriesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/requests/series-preview`,
+            params: {
+              windowStart: queryArg.windowStart,
+              windowEnd: queryArg.windowEnd,
+              weekdays: queryArg.weekdays,
+              weekCount: queryArg.weekCount,
+            },
+          }),
+          providesTags: ["visits"],
+        },
+      ),
+      editRequest: build.mutation<EditRequestApiResponse, EditRequestApiArg>({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.requestId))}`,
+          method: "PATCH",
+          body: queryArg.requestEditInput,
+        }),
+        invalidatesTags: ["visits"],
+      }),
+      getRequest: build.query<GetRequestApiResponse, GetRequestApiArg>({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.requestId))}`,
+        }),
+        providesTags: ["visits"],
+      }),
+      transferRequest: build.mutation<
+        TransferRequestApiResponse,
+        TransferRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.requestId))}/transfer`,
+          method: "POST",
+          body: queryArg.transferInput,
+        }),
+        invalidatesTags: ["visits"],
+      }),
+      transferAllRequests: build.mutation<
+        TransferAllRequestsApiResponse,
+        TransferAllRequestsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/transfer`,
+          method: "POST",
+          body: queryArg.transferAllInput,
+        }),
+        invalidatesTags: ["visits"],
+      }),
+      listAssignedVisits: build.query<
+        ListAssignedVisitsApiResponse,
+        ListAssignedVisitsApiArg
+      >({
+        query: () => ({ url: `/requests/assigned` }),
+        providesTags: ["visits"],
+      }),
+      listEarlierPatients: build.query<
+        ListEarlierPatientsApiResponse,
+        ListEarlierPatientsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/patients`,
+          params: {
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ["visits"],
+      }),
+      acceptRequest: build.mutation<
+        AcceptRequestApiResponse,
+        AcceptRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.requestId))}/accept`,
+          method: "POST",
+          body: queryArg.acceptInput,
+        }),
+        invalidatesTags: ["visits"],
+      }),
+      acceptSeries: build.mutation<AcceptSeriesApiResponse, AcceptSeriesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/requests/${encodeURIComponent(String(queryArg.requestId))}/accept-series`,
+            method: "POST",
+          }),
+          invalidatesTags: ["visits"],
+        },
+      ),
+      startTravel: build.mutation<StartTravelApiResponse, StartTravelApiArg>({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.requestId))}/en-route`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["visits"],
+      }),
+      checkIn: build.mutation<CheckInApiResponse, CheckInApiArg>({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.requestId))}/check-in`,
+          method: "POST",
+        }),
+        invalidatesTags: ["visits"],
+      }),
+      completeVisit: build.mutation<
+        CompleteVisitApiResponse,
+        CompleteVisitApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.requestId))}/complete`,
+          method: "POST",
+          body: queryArg.completeInput,
+        }),
+        invalidatesTags: ["visits"],
+      }),
+      reportPosition: build.mutation<
+        ReportPositionApiResponse,
+        ReportPositionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.requestId))}/position`,
+          method: "POST",
+          body: queryArg.positionReportInput,
+        }),
+        invalidatesTags: ["visits"],
+      }),
+      withdrawFromVisit: build.mutation<
+        WithdrawFromVisitApiResponse,
+        WithdrawFromVisitApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.requestId))}/withdraw`,
+          method: "POST",
+          body: queryArg.reasonInput,
+        }),
+        invalidatesTags: ["visits"],
+      }),
+      releaseProvider: build.mutation<
+        ReleaseProviderApiResponse,
+        ReleaseProviderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.requestId))}/release`,
+          method: "POST",
+          body: queryArg.releaseInput,
+        }),
+        invalidatesTags: ["visits"],
+      }),
+      reopenRequest: build.mutation<
+        ReopenRequestApiResponse,
+        ReopenRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.requestId))}/reopen`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["visits"],
+      }),
+      cancelRequest: build.mutation<
+        CancelRequestApiResponse,
+        CancelRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.requestId))}/cancel`,
+          method: "POST",
+          body: queryArg.reasonInput,
+        }),
+        invalidatesTags: ["visits"],
+      }),
+      cancelSeries: build.mutation<CancelSeriesApiResponse, CancelSeriesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/requests/${encodeURIComponent(String(queryArg.requestId))}/cancel-series`,
+            method: "POST",
+            body: queryArg.reasonInput,
+          }),
+          invalidatesTags: ["visits"],
+        },
+      ),
+      markVisitMissed: build.mutation<
+        MarkVisitMissedApiResponse,
+        MarkVisitMissedApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.requestId))}/mark-missed`,
+          method: "POST",
+          body: queryArg.markMissedInput,
+        }),
+        invalidatesTags: ["visits"],
+      }),
+      searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
+        query: (queryArg) => ({
+          url: `/places`,
+          params: {
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ["places"],
+      }),
+      createRecord: build.mutation<CreateRecordApiResponse, CreateRecordApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/records`,
+            method: "POST",
+            body: queryArg.recordInput,
+          }),
+          invalidatesTags: ["records"],
+        },
+      ),
+      listRecords: build.query<ListRecordsApiResponse, ListRecordsApiArg>({
+        query: (queryArg) => ({
+          url: `/records`,
+          params: {
+            status: queryArg.status,
+            isOverdue: queryArg.isOverdue,
+            visitRequestId: queryArg.visitRequestId,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["records"],
+      }),
+      getRecordCounts: build.query<
+        GetRecordCountsApiResponse,
+        GetRecordCountsApiArg
+      >({
+        query: () => ({ url: `/records/counts` }),
+        providesTags: ["records"],
+      }),
+      getRecord: build.query<GetRecordApiResponse, GetRecordApiArg>({
+        query: (queryArg) => ({
+          url: `/records/${encodeURIComponent(String(queryArg.recordId))}`,
+        }),
+        providesTags: ["records"],
+      }),
+      replyToRecord: build.mutation<
+        ReplyToRecordApiResponse,
+        ReplyToRecordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/records/${encodeURIComponent(String(queryArg.recordId))}/reply`,
+          method: "POST",
+          body: queryArg.recordReplyInput,
+        }),
+        invalidatesTags: ["records"],
+      }),
+      declineRecord: build.mutation<
+        DeclineRecordApiResponse,
+        DeclineRecordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/records/${encodeURIComponent(String(queryArg.recordId))}/decline`,
+          method: "POST",
+          body: queryArg.recordDeclineInput,
+        }),
+        invalidatesTags: ["records"],
+      }),
+      uploadAttachments: build.mutation<
+        UploadAttachmentsApiResponse,
+        UploadAttachmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/records/${encodeURIComponent(String(queryArg.recordId))}/attachments`,
+          method: "POST",
+          body: queryArg.bodyUploadAttachments,
+        }),
+        invalidatesTags: ["records"],
+      }),
+      getAttachment: build.query<GetAttachmentApiResponse, GetAttachmentApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/records/${encodeURIComponent(String(queryArg.recordId))}/attachments/${encodeURIComponent(String(queryArg.attachmentId))}`,
+          }),
+          providesTags: ["records"],
+        },
+      ),
+      removeAttachment: build.mutation<
+        RemoveAttachmentApiResponse,
+        RemoveAttachmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/records/${encodeURIComponent(String(queryArg.recordId))}/attachments/${encodeURIComponent(String(queryArg.attachmentId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["records"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -55,6 +381,187 @@ export type SignOutApiArg = void;
 export type GetAccountApiResponse =
   /** status 200 Successful Response */ Account;
 export type GetAccountApiArg = void;
+export type CreateRequestApiResponse =
+  /** status 201 Successful Response */ VisitDetail;
+export type CreateRequestApiArg = {
+  requestInput: RequestInput;
+};
+export type ListRequestsApiResponse =
+  /** status 200 Successful Response */ MonitorPage;
+export type ListRequestsApiArg = {
+  scope?: MonitorScope;
+  owner?: MonitorOwner;
+  q?: string;
+  group?: MonitorGroup | null;
+  cursor?: string | null;
+};
+export type CreateSeriesApiResponse =
+  /** status 201 Successful Response */ VisitPage;
+export type CreateSeriesApiArg = {
+  seriesInput: SeriesInput;
+};
+export type PreviewSeriesApiResponse =
+  /** status 200 Successful Response */ SeriesPreview;
+export type PreviewSeriesApiArg = {
+  windowStart: string;
+  windowEnd: string;
+  /** 0 is Sunday. Repeat the parameter. */
+  weekdays: number[];
+  weekCount: number;
+};
+export type EditRequestApiResponse =
+  /** status 200 Successful Response */ VisitDetail;
+export type EditRequestApiArg = {
+  requestId: string;
+  requestEditInput: RequestEditInput;
+};
+export type GetRequestApiResponse =
+  /** status 200 Successful Response */ VisitDetail;
+export type GetRequestApiArg = {
+  requestId: string;
+};
+export type TransferRequestApiResponse = unknown;
+export type TransferRequestApiArg = {
+  requestId: string;
+  transferInput: TransferInput;
+};
+export type TransferAllRequestsApiResponse =
+  /** status 200 Successful Response */ TransferResult;
+export type TransferAllRequestsApiArg = {
+  transferAllInput: TransferAllInput;
+};
+export type ListAssignedVisitsApiResponse =
+  /** status 200 Successful Response */ VisitPage;
+export type ListAssignedVisitsApiArg = void;
+export type ListEarlierPatientsApiResponse =
+  /** status 200 Successful Response */ EarlierPatientPage;
+export type ListEarlierPatientsApiArg = {
+  q?: string;
+};
+export type AcceptRequestApiResponse =
+  /** status 200 Successful Response */ VisitDetail;
+export type AcceptRequestApiArg = {
+  requestId: string;
+  acceptInput: AcceptInput;
+};
+export type AcceptSeriesApiResponse =
+  /** status 200 Successful Response */ SeriesAcceptance;
+export type AcceptSeriesApiArg = {
+  requestId: string;
+};
+export type StartTravelApiResponse =
+  /** status 200 Successful Response */ VisitDetail;
+export type StartTravelApiArg = {
+  requestId: string;
+  body: StartTravelInput | null;
+};
+export type CheckInApiResponse =
+  /** status 200 Successful Response */ VisitDetail;
+export type CheckInApiArg = {
+  requestId: string;
+};
+export type CompleteVisitApiResponse =
+  /** status 200 Successful Response */ VisitDetail;
+export type CompleteVisitApiArg = {
+  requestId: string;
+  completeInput: CompleteInput;
+};
+export type ReportPositionApiResponse =
+  /** status 200 Successful Response */ VisitDetail;
+export type ReportPositionApiArg = {
+  requestId: string;
+  positionReportInput: PositionReportInput;
+};
+export type WithdrawFromVisitApiResponse = unknown;
+export type WithdrawFromVisitApiArg = {
+  requestId: string;
+  reasonInput: ReasonInput;
+};
+export type ReleaseProviderApiResponse =
+  /** status 200 Successful Response */ VisitDetail;
+export type ReleaseProviderApiArg = {
+  requestId: string;
+  releaseInput: ReleaseInput;
+};
+export type ReopenRequestApiResponse =
+  /** status 200 Successful Response */ VisitDetail;
+export type ReopenRequestApiArg = {
+  requestId: string;
+  body: ReopenInput | null;
+};
+export type CancelRequestApiResponse =
+  /** status 200 Successful Response */ VisitDetail;
+export type CancelRequestApiArg = {
+  requestId: string;
+  reasonInput: ReasonInput;
+};
+export type CancelSeriesApiResponse =
+  /** status 200 Successful Response */ SeriesCancellation;
+export type CancelSeriesApiArg = {
+  requestId: string;
+  reasonInput: ReasonInput;
+};
+export type MarkVisitMissedApiResponse = unknown;
+export type MarkVisitMissedApiArg = {
+  requestId: string;
+  markMissedInput: MarkMissedInput;
+};
+export type SearchPlacesApiResponse =
+  /** status 200 Successful Response */ Place[];
+export type SearchPlacesApiArg = {
+  q: string;
+};
+export type CreateRecordApiResponse =
+  /** status 201 Successful Response */ RecordDetailRead;
+export type CreateRecordApiArg = {
+  recordInput: RecordInput;
+};
+export type ListRecordsApiResponse =
+  /** status 200 Successful Response */ RecordPage;
+export type ListRecordsApiArg = {
+  status?: RecordStatus | null;
+  isOverdue?: boolean | null;
+  visitRequestId?: string | null;
+  cursor?: string | null;
+};
+export type GetRecordCountsApiResponse =
+  /** status 200 Successful Response */ RecordCounts;
+export type GetRecordCountsApiArg = void;
+export type GetRecordApiResponse =
+  /** status 200 Successful Response */ RecordDetailRead;
+export type GetRecordApiArg = {
+  recordId: string;
+};
+export type ReplyToRecordApiResponse =
+  /** status 200 Successful Response */ RecordDetailRead;
+export type ReplyToRecordApiArg = {
+  recordId: string;
+  recordReplyInput: RecordReplyInput;
+};
+export type DeclineRecordApiResponse =
+  /** status 200 Successful Response */ RecordDetailRead;
+export type DeclineRecordApiArg = {
+  recordId: string;
+  recordDeclineInput: RecordDeclineInput;
+};
+export type UploadAttachmentsApiResponse =
+  /** status 200 Successful Response */ RecordDetailRead;
+export type UploadAttachmentsApiArg = {
+  recordId: string;
+  bodyUploadAttachments: BodyUploadAttachments;
+};
+export type GetAttachmentApiResponse =
+  /** status 200 Successful Response */ Blob;
+export type GetAttachmentApiArg = {
+  recordId: string;
+  attachmentId: string;
+};
+export type RemoveAttachmentApiResponse =
+  /** status 200 Successful Response */ RecordDetailRead;
+export type RemoveAttachmentApiArg = {
+  recordId: string;
+  attachmentId: string;
+};
 export type Health = {
   status: "ok";
 };
@@ -111,10 +618,503 @@ export type Account = {
   organisation: OrganisationOutput;
   hasProviderProfile: boolean;
 };
+export type Status =
+  | "open"
+  | "accepted"
+  | "en_route"
+  | "checked_in"
+  | "completed"
+  | "cancelled"
+  | "expired";
+export type Timeliness = "on_time" | "at_risk" | "late" | "unfilled";
+export type ProviderType = "doctor" | "nurse" | "physical_therapist" | "other";
+export type Urgency = "routine" | "urgent";
+export type MissedReasonCode =
+  "not_home" | "refused" | "hospitalised" | "unsafe" | "other";
+export type GeocodePrecision = "address" | "postcode";
+export type Action =
+  | "accept"
+  | "start_travel"
+  | "check_in"
+  | "complete"
+  | "withdraw"
+  | "release"
+  | "release_deactivated"
+  | "cancel"
+  | "mark_missed"
+  | "expire"
+  | "reopen";
+export type LocationVerdict =
+  "at_address" | "away" | "inconclusive" | "not_shared";
+export type TimelineEvent = {
+  id: number;
+  action: Action;
+  fromStatus: Status;
+  toStatus: Status;
+  actorId: string | null;
+  actorName: string | null;
+  at: string;
+  reason: string | null;
+  expectedArrivalAt: string | null;
+  /** For check-in and completion. */
+  locationVerdict: LocationVerdict | null;
+  distanceM: number | null;
+  accuracyM: number | null;
+};
+export type SeriesProgress = {
+  /** 1 for the first visit. */
+  position: number;
+  size: number;
+  /** How many visits cancelling the series would cancel. */
+  remainingCount: number;
+};
+export type VisitDetail = {
+  windowStart: string;
+  windowEnd: string;
+  id: string;
+  number: number;
+  status: Status;
+  /** Null once cancelled or expired. */
+  timeliness: Timeliness | null;
+  providerType: ProviderType;
+  requiredSkills: string[];
+  durationMin: number;
+  urgency: Urgency;
+  seriesId: string | null;
+  offeredCount: number;
+  providerName: string | null;
+  enRouteAt: string | null;
+  expectedArrivalAt: string | null;
+  checkedInAt: string | null;
+  completedAt: string | null;
+  /** Set when a cancelled request is a missed visit. */
+  missedReasonCode: MissedReasonCode | null;
+  patientName: string;
+  patientPhone: string;
+  address: string;
+  addressUnit: string;
+  lat: number;
+  lng: number;
+  geocodePrecision: GeocodePrecision;
+  accessNotes: string;
+  version: number;
+  neighbourhood: string;
+  notes: string;
+  ownerId: string;
+  ownerName: string;
+  ownerPhone: string | null;
+  assignedProviderId: string | null;
+  providerPhone: string | null;
+  providerOtherTypeLabel: string | null;
+  acceptedAt: string | null;
+  cancelledAt: string | null;
+  cancelReason: string | null;
+  visitNote: string | null;
+  createdBy: string;
+  createdAt: string;
+  updatedAt: string;
+  events: TimelineEvent[];
+  series: SeriesProgress | null;
+  allowedActions: Action[];
+  canEdit: boolean;
+  canTransfer: boolean;
+  canTakeOver: boolean;
+};
+export type RequestInput = {
+  patientName: string;
+  patientPhone: string;
+  address: string;
+  addressUnit?: string;
+  lat: number;
+  lng: number;
+  geocodePrecision?: GeocodePrecision;
+  accessNotes?: string;
+  providerType: ProviderType;
+  requiredSkills?: string[];
+  windowStart: string;
+  windowEnd: string;
+  durationMin: number;
+  urgency?: Urgency;
+  notes?: string;
+  draftId?: string | null;
+};
+export type MonitorGroup =
+  | "late"
+  | "at_risk"
+  | "unfilled"
+  | "expired"
+  | "on_time"
+  | "completed"
+  | "cancelled";
+export type MonitorRow = {
+  windowStart: string;
+  windowEnd: string;
+  id: string;
+  number: number;
+  status: Status;
+  /** Null once cancelled or expired. */
+  timeliness: Timeliness | null;
+  providerType: ProviderType;
+  requiredSkills: string[];
+  durationMin: number;
+  urgency: Urgency;
+  seriesId: string | null;
+  offeredCount: number;
+  providerName: string | null;
+  enRouteAt: string | null;
+  expectedArrivalAt: string | null;
+  checkedInAt: string | null;
+  completedAt: string | null;
+  /** Set when a cancelled request is a missed visit. */
+  missedReasonCode: MissedReasonCode | null;
+  group: MonitorGroup;
+  patientInitials: string;
+  /** Null for the caller's own requests. */
+  ownerName: string | null;
+};
+export type GroupCounts = {
+  late: number;
+  at_risk: number;
+  unfilled: number;
+  expired: number;
+  on_time: number;
+  completed: number;
+  cancelled: number;
+};
+export type GroupCursor = {
+  group: MonitorGroup;
+  cursor: string;
+};
+export type MonitorPage = {
+  items: MonitorRow[];
+  nextCursor: string | null;
+  groupCounts: GroupCounts;
+  groupCursors: GroupCursor[];
+  /** Whether one exists outside this filter too. */
+  hasAnyRequest: boolean;
+};
+export type MonitorScope = "today" | "week" | "all";
+export type MonitorOwner = "mine" | "everyone";
+export type Visit = {
+  windowStart: string;
+  windowEnd: string;
+  id: string;
+  number: number;
+  status: Status;
+  /** Null once cancelled or expired. */
+  timeliness: Timeliness | null;
+  providerType: ProviderType;
+  requiredSkills: string[];
+  durationMin: number;
+  urgency: Urgency;
+  seriesId: string | null;
+  offeredCount: number;
+  providerName: string | null;
+  enRouteAt: string | null;
+  expectedArrivalAt: string | null;
+  checkedInAt: string | null;
+  completedAt: string | null;
+  /** Set when a cancelled request is a missed visit. */
+  missedReasonCode: MissedReasonCode | null;
+  patientName: string;
+  patientPhone: string;
+  address: string;
+  addressUnit: string;
+  lat: number;
+  lng: number;
+  geocodePrecision: GeocodePrecision;
+  accessNotes: string;
+  version: number;
+  neighbourhood: string;
+  notes: string;
+  ownerId: string;
+  ownerName: string;
+  ownerPhone: string | null;
+  assignedProviderId: string | null;
+  providerPhone: string | null;
+  providerOtherTypeLabel: string | null;
+  acceptedAt: string | null;
+  cancelledAt: string | null;
+  cancelReason: string | null;
+  visitNote: string | null;
+  createdBy: string;
+  createdAt: string;
+  updatedAt: string;
+};
+export type VisitPage = {
+  items: Visit[];
+  nextCursor: string | null;
+};
+export type SeriesInput = {
+  patientName: string;
+  patientPhone: string;
+  address: string;
+  addressUnit?: string;
+  lat: number;
+  lng: number;
+  geocodePrecision?: GeocodePrecision;
+  accessNotes?: string;
+  providerType: ProviderType;
+  requiredSkills?: string[];
+  windowStart: string;
+  windowEnd: string;
+  durationMin: number;
+  urgency?: Urgency;
+  notes?: string;
+  draftId?: string | null;
+  /** 0 is Sunday. */
+  weekdays: number[];
+  weekCount: number;
+};
+export type VisitWindow = {
+  windowStart: string;
+  windowEnd: string;
+};
+export type SeriesPreview = {
+  items: VisitWindow[];
+};
+export type RequestEditInput = {
+  version: number;
+  patientName?: string | null;
+  patientPhone?: string | null;
+  address?: string | null;
+  addressUnit?: string | null;
+  lat?: number | null;
+  lng?: number | null;
+  geocodePrecision?: GeocodePrecision | null;
+  accessNotes?: string | null;
+  providerType?: ProviderType | null;
+  requiredSkills?: string[] | null;
+  windowStart?: string | null;
+  windowEnd?: string | null;
+  durationMin?: number | null;
+  urgency?: Urgency | null;
+  notes?: string | null;
+};
+export type TransferInput = {
+  ownerId: string;
+};
+export type TransferResult = {
+  transferredCount: number;
+};
+export type TransferAllInput = {
+  ownerId: string;
+  /** The caller by default. Only an admin may name someone else. */
+  fromUserId?: string | null;
+};
+export type EarlierPatient = {
+  patientName: string;
+  patientPhone: string;
+  address: string;
+  addressUnit: string;
+  lat: number;
+  lng: number;
+  geocodePrecision: GeocodePrecision;
+  accessNotes: string;
+  lastWindowStart: string;
+};
+export type EarlierPatientPage = {
+  items: EarlierPatient[];
+  nextCursor: string | null;
+};
+export type AcceptInput = {
+  version: number;
+};
+export type VisitReference = {
+  windowStart: string;
+  windowEnd: string;
+  id: string;
+  number: number;
+};
+export type AcceptRefusal =
+  | "already_taken"
+  | "overlapping_visit"
+  | "outside_availability"
+  | "time_off"
+  | "not_matching";
+export type SkippedVisit = {
+  windowStart: string;
+  windowEnd: string;
+  id: string;
+  number: number;
+  reason: AcceptRefusal;
+};
+export type SeriesAcceptance = {
+  accepted: VisitReference[];
+  skipped: SkippedVisit[];
+};
+export type PositionInput = {
+  lat: number;
+  lng: number;
+  accuracyM: number;
+};
+export type StartTravelInput = {
+  position?: PositionInput | null;
+};
+export type CompleteInput = {
+  visitNote: string;
+};
+export type PositionReportInput = {
+  lat: number;
+  lng: number;
+  accuracyM: number;
+  action: "start_travel" | "check_in" | "complete";
+};
+export type ReasonInput = {
+  reason: string;
+};
+export type ReleaseInput = {
+  reason: string;
+  /** Keeps a late retry from releasing the next provider. */
+  version?: number | null;
+};
+export type ReopenInput = {
+  windowStart?: string | null;
+  windowEnd?: string | null;
+};
+export type SeriesCancellation = {
+  cancelledCount: number;
+};
+export type MarkMissedInput = {
+  reasonCode: MissedReasonCode;
+  note?: string | null;
+};
+export type Place = {
+  label: string;
+  lat: number;
+  lng: number;
+  geocodePrecision: GeocodePrecision;
+  /** The unit typed in the query ("Apt 2"), or empty. `label` never includes it. */
+  addressUnit: string;
+};
+export type RecordType = "visit_note" | "vitals" | "medication_list" | "other";
+export type RecordStatus = "pending" | "fulfilled" | "declined";
+export type RecordDetail = {
+  id: string;
+  visitRequestId: string;
+  requestNumber: number;
+  patientName: string;
+  visitWindowStart: string;
+  providerId: string;
+  providerName: string;
+  caseManagerName: string;
+  recordTypes: RecordType[];
+  dueDate: string;
+  status: RecordStatus;
+  isOverdue: boolean;
+  answeredAt: string | null;
+  createdAt: string;
+  updatedAt: string;
+  requestedBy: string;
+  reason: string;
+  message: string;
+  replyText: string | null;
+  declineReason: string | null;
+  attachmentIds: string[];
+};
+export type RecordDetailRead = {
+  id: string;
+  visitRequestId: string;
+  requestNumber: number;
+  patientName: string;
+  visitWindowStart: string;
+  providerId: string;
+  providerName: string;
+  caseManagerName: string;
+  recordTypes: RecordType[];
+  dueDate: string;
+  status: RecordStatus;
+  isOverdue: boolean;
+  answeredAt: string | null;
+  createdAt: string;
+  updatedAt: string;
+  requestedBy: string;
+  reason: string;
+  message: string;
+  replyText: string | null;
+  declineReason: string | null;
+  attachmentIds: string[];
+  /** Paths under the API's address, which take the bearer token like any other call. */
+  attachmentUrls: string[];
+};
+export type RecordInput = {
+  visitRequestId: string;
+  recordTypes: RecordType[];
+  reason: string;
+  dueDate: string;
+  message?: string;
+};
+export type RecordSummary = {
+  id: string;
+  visitRequestId: string;
+  requestNumber: number;
+  patientName: string;
+  visitWindowStart: string;
+  providerId: string;
+  providerName: string;
+  caseManagerName: string;
+  recordTypes: RecordType[];
+  dueDate: string;
+  status: RecordStatus;
+  isOverdue: boolean;
+  answeredAt: string | null;
+  createdAt: string;
+  updatedAt: string;
+};
+export type RecordPage = {
+  items: RecordSummary[];
+  nextCursor: string | null;
+};
+export type RecordCounts = {
+  /** Includes the overdue ones. */
+  pendingCount: number;
+  overdueCount: number;
+};
+export type RecordReplyInput = {
+  replyText?: string;
+};
+export type RecordDeclineInput = {
+  reason: string;
+};
+export type BodyUploadAttachments = {
+  files: Blob[];
+};
 export const {
   useGetHealthQuery,
   useSignUpMutation,
   useSignInMutation,
   useSignOutMutation,
   useGetAccountQuery,
+  useCreateRequestMutation,
+  useListRequestsQuery,
+  useCreateSeriesMutation,
+  usePreviewSeriesQuery,
+  useEditRequestMutation,
+  useGetRequestQuery,
+  useTransferRequestMutation,
+  useTransferAllRequestsMutation,
+  useListAssignedVisitsQuery,
+  useListEarlierPatientsQuery,
+  useAcceptRequestMutation,
+  useAcceptSeriesMutation,
+  useStartTravelMutation,
+  useCheckInMutation,
+  useCompleteVisitMutation,
+  useReportPositionMutation,
+  useWithdrawFromVisitMutation,
+  useReleaseProviderMutation,
+  useReopenRequestMutation,
+  useCancelRequestMutation,
+  useCancelSeriesMutation,
+  useMarkVisitMissedMutation,
+  useSearchPlacesQuery,
+  useCreateRecordMutation,
+  useListRecordsQuery,
+  useGetRecordCountsQuery,
+  useGetRecordQuery,
+  useReplyToRecordMutation,
+  useDeclineRecordMutation,
+  useUploadAttachmentsMutation,
+  useGetAttachmentQuery,
+  useRemoveAttachmentMutation,
 } = injectedRtkApi;

@@ -48,6 +48,7 @@ class Action(StrEnum):
     COMPLETE = "complete"
     WITHDRAW = "withdraw"
     RELEASE = "release"
+    RELEASE_DEACTIVATED = "release_deactivated"
     CANCEL = "cancel"
     MARK_MISSED = "mark_missed"
     EXPIRE = "expire"

@@ -81,7 +81,8 @@ def upgrade() -> None:
             "patient_search_name",
             sa.Text(),
             sa.Computed(
-                r"regexp_replace(lower(normalize(patient_name, NFKD)), '[\u0300-\u036f''’,.]', '', 'g')",
+                r"regexp_replace(lower(normalize(patient_name, NFKD)), "
+                r"'[\u0300-\u036f''’,.]', '', 'g')",
                 persisted=True,
             ),
             nullable=False,

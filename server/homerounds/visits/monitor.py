@@ -1,0 +1,151 @@
+"""The case manager's Monitor."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from enum import StrEnum
+from typing import Annotated
+
+from pydantic import Field, TypeAdapter
+from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from homerounds.accounts.sessions import Caller
+from homerounds.clock import get_day_start, get_local_date
+from homerounds.errors import ForbiddenError, InvalidFieldError
+from homerounds.pagination import decode_cursor, encode_cursor, split_page
+from homerounds.schemas import Timestamp
+from homerounds.visits import monitor_statements as statements
+from homerounds.visits.models import Urgency
+from homerounds.visits.schemas import GroupCounts, GroupCursor, MonitorPage, MonitorRow
+from homerounds.visits.search import build_search_filter
+from homerounds.visits.timeliness import MonitorGroup
+
+
+class MonitorScope(StrEnum):
+    TODAY = "today"
+    WEEK = "week"
+    ALL = "all"
+
+
+class MonitorOwner(StrEnum):
+    MINE = "mine"
+    EVERYONE = "everyone"
+
+
+DAY_COUNTS = {MonitorScope.TODAY: 1, MonitorScope.WEEK: 7}
+EXPIRED_VISIBILITY = timedelta(hours=24)
+SORT_KEY_TYPE: TypeAdapter[statements.SortKey] = TypeAdapter(
+    tuple[Urgency, Timestamp, Annotated[int, Field(ge=0, lt=2**31)]]
+)
+
+
+@dataclass(frozen=True)
+class MonitorFilter:
+    scope: MonitorScope
+    owner: MonitorOwner
+    query: str
+
+    @property
+    def includes_everyone(self) -> bool:
+        return self.owner is MonitorOwner.EVERYONE
+
+    @property
+    def is_dated(self) -> bool:
+        return self.scope in DAY_COUNTS
+
+    def build_condition(self) -> ColumnElement[bool]:
+        in_scope = statements.build_scope_filter(
+            includes_everyone=self.includes_everyone, is_dated=self.is_dated
+        )
+        return in_scope & build_search_filter(self.query)
+
+
+def build_parameters(scope: MonitorScope, *, caller: Caller, now: datetime) -> dict[str, object]:
+    parameters: dict[str, object] = {"org_id": caller.org_id, "caller_id": caller.id, "now": now}
+    if scope not in DAY_COUNTS:
+        return parameters
+    today = get_local_date(now, caller.timezone)
+    return parameters | {
+        "scope_start": get_day_start(today, caller.timezone),
+        "scope_end": get_day_start(today + timedelta(DAY_COUNTS[scope]), caller.timezone),
+        "expired_since": now - EXPIRED_VISIBILITY,
+    }
+
+
+def get_sort_key(row: MonitorRow) -> statements.SortKey:
+    return row.urgency, row.window_start, row.number
+
+
+async def get_overview(
+    session: AsyncSession, *, filters: MonitorFilter, parameters: dict[str, object]
+) -> MonitorPage:
+    """Return the first page of every group."""
+    if filters.query:
+        statement = statements.build_filtered_overview_statement(filters.build_condition())
+    else:
+        statement = statements.build_overview_statement(
+            includes_everyone=filters.includes_everyone, is_dated=filters.is_dated
+        )
+    result = await session.execute(statement, parameters)
+    column_names = tuple(result.keys())
+    rows_by_group: dict[MonitorGroup, list[MonitorRow]] = {group: [] for group in MonitorGroup}
+    counts = dict.fromkeys(MonitorGroup, 0)
+    for values in result.all():
+        fields = dict(zip(column_names, values, strict=True))
+        row = MonitorRow.model_validate(fields)
+        rows_by_group[row.group].append(row)
+        counts[row.group] = fields["group_count"]
+
+    items = [row for rows in rows_by_group.values() for row in rows]
+    return MonitorPage(
+        items=items,
+        group_counts=GroupCounts.model_validate(counts),
+        group_cursors=[
+            GroupCursor(group=group, cursor=encode_cursor(get_sort_key(rows[-1])))
+            for group, rows in rows_by_group.items()
+            if counts[group] > len(rows)
+        ],
+        has_any_request=bool(items)
+        or await has_any_request(session, filters=filters, parameters=parameters),
+    )
+
+
+async def has_any_request(
+    session: AsyncSession, *, filters: MonitorFilter, parameters: dict[str, object]
+) -> bool:
+    owner_filter = statements.build_owner_filter(includes_everyone=filters.includes_everyone)
+    return bool(await session.scalar(select(exists().where(owner_filter)), parameters))
+
+
+async def get_monitor_page(
+    session: AsyncSession,
+    *,
+    filters: MonitorFilter,
+    group: MonitorGroup | None,
+    cursor: str | None,
+    caller: Caller,
+    now: datetime,
+) -> MonitorPage:
+    if filters.includes_everyone and not caller.is_admin:
+        raise ForbiddenError("Only admins can see everyone's requests.")
+    if cursor is not None and group is None:
+        raise InvalidFieldError("group", "Choose the group to load more of.")
+    parameters = build_parameters(filters.scope, caller=caller, now=now)
+    page = await get_overview(session, filters=filters, parameters=parameters)
+    if group is None:
+        return page
+
+    if cursor is None:
+        page.items = [row for row in page.items if row.group is group]
+        cursors = {entry.group: entry.cursor for entry in page.group_cursors}
+        page.next_cursor = cursors.get(group)
+        return page
+
+    statement = statements.build_page_statement(
+        filters.build_condition(), group=group, after=decode_cursor(cursor, SORT_KEY_TYPE)
+    )
+    result = await session.execute(statement, parameters)
+    rows = [MonitorRow.model_validate(row._asdict()) for row in result]
+    items, page.next_cursor = split_page(rows, get_sort_key)
+    page.items = list(items)
+    return page

@@ -1,0 +1,60 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from homerounds.accounts.dependencies import CurrentCaseManager, CurrentProvider, CurrentUser
+from homerounds.dependencies import Now, ReadSession
+from homerounds.pagination import Cursor
+from homerounds.parameters import RequestId
+from homerounds.schemas import limit_text
+from homerounds.visits import details, monitor, search
+from homerounds.visits.monitor import MonitorFilter, MonitorOwner, MonitorScope
+from homerounds.visits.schemas import EarlierPatientPage, MonitorPage, VisitDetail, VisitPage
+from homerounds.visits.timeliness import MonitorGroup
+
+router = APIRouter()
+
+SearchQuery = Annotated[str, limit_text(120), Query(alias="q")]
+
+
+@router.get("/requests")
+async def list_requests(
+    caller: CurrentCaseManager,
+    session: ReadSession,
+    now: Now,
+    scope: MonitorScope = MonitorScope.TODAY,
+    owner: MonitorOwner = MonitorOwner.MINE,
+    query: SearchQuery = "",
+    group: MonitorGroup | None = None,
+    cursor: Cursor = None,
+) -> MonitorPage:
+    """The Monitor: up to 50 rows a group. `q` is a patient name or number, within the scope."""
+    filters = MonitorFilter(scope=scope, owner=owner, query=query)
+    return await monitor.get_monitor_page(
+        session, filters=filters, group=group, cursor=cursor, caller=caller, now=now
+    )
+
+
+@router.get("/requests/assigned")
+async def list_assigned_visits(
+    caller: CurrentProvider, session: ReadSession, now: Now
+) -> VisitPage:
+    """All the caller's accepted, en-route and checked-in visits, by window, on one page."""
+    return VisitPage(items=await details.list_assigned_visits(session, caller=caller, now=now))
+
+
+@router.get("/requests/patients")
+async def list_earlier_patients(
+    caller: CurrentCaseManager, session: ReadSession, query: SearchQuery = ""
+) -> EarlierPatientPage:
+    """Up to six of the caller's earlier patients whose name contains each word of `q`."""
+    patients = await search.list_earlier_patients(session, query=query, caller=caller)
+    return EarlierPatientPage(items=patients)
+
+
+@router.get("/requests/{requestId}")
+async def get_request(
+    request_id: RequestId, caller: CurrentUser, session: ReadSession, now: Now
+) -> VisitDetail:
+    """For the owner, an admin or the assigned provider; anyone else gets 404."""
+    return await details.get_visit_detail(session, request_id=request_id, caller=caller, now=now)

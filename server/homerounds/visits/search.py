@@ -1,0 +1,59 @@
+"""Finds requests and earlier patients from what a case manager types."""
+
+import re
+
+from sqlalchemy import ColumnElement, and_, func, literal, select, true
+from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from homerounds.accounts.sessions import Caller
+from homerounds.visits.details import get_columns
+from homerounds.visits.models import VisitRequest, fold_name
+from homerounds.visits.schemas import EarlierPatient, Patient
+
+REQUEST_NUMBER_PATTERN = re.compile(r"#?\s*([0-9]{1,9})")
+MAX_PATIENT_SUGGESTIONS = 6
+
+
+def build_name_filter(query: str) -> ColumnElement[bool]:
+    """Match a patient name that contains every word of `query`, in any order."""
+    # Escaped after folding, which can turn a full-width character into a LIKE wildcard.
+    words = [
+        func.regexp_replace(fold_name(literal(word)), r"[\\%_]", r"\\\&", "g")
+        for word in query.split()
+    ]
+    return and_(true(), *(VisitRequest.patient_search_name.contains(word) for word in words))
+
+
+def build_search_filter(query: str) -> ColumnElement[bool]:
+    if match := REQUEST_NUMBER_PATTERN.fullmatch(query):
+        return VisitRequest.number == int(match[1])
+    return build_name_filter(query)
+
+
+async def list_earlier_patients(
+    session: AsyncSession, *, query: str, caller: Caller
+) -> list[EarlierPatient]:
+    """Return the caller's patients as their latest request describes them, most recent first."""
+    patient_key = (VisitRequest.patient_search_name, VisitRequest.patient_phone)
+    latest_requests = (
+        select(
+            *get_columns(VisitRequest, Patient),
+            VisitRequest.window_start.label("last_window_start"),
+            VisitRequest.number,
+        )
+        .where(
+            VisitRequest.org_id == caller.org_id,
+            VisitRequest.owner_id == caller.id,
+            build_name_filter(query),
+        )
+        .ext(distinct_on(*patient_key))
+        .order_by(*patient_key, VisitRequest.number.desc())
+        .subquery()
+    )
+    rows = await session.execute(
+        select(latest_requests)
+        .order_by(latest_requests.c.number.desc())
+        .limit(MAX_PATIENT_SUGGESTIONS)
+    )
+    return [EarlierPatient.model_validate(row) for row in rows]
