@@ -2,6 +2,8 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "health",
   "accounts",
+  "providers",
+  "matching",
   "visits",
   "places",
   "records",
@@ -39,6 +41,84 @@ const injectedRtkApi = api
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["accounts"],
+      }),
+      getProviderProfile: build.query<
+        GetProviderProfileApiResponse,
+        GetProviderProfileApiArg
+      >({
+        query: () => ({ url: `/me/provider-profile` }),
+        providesTags: ["providers"],
+      }),
+      saveProviderProfile: build.mutation<
+        SaveProviderProfileApiResponse,
+        SaveProviderProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/provider-profile`,
+          method: "PUT",
+          body: queryArg.providerProfileInput,
+        }),
+        invalidatesTags: ["providers"],
+      }),
+      listTimeOff: build.query<ListTimeOffApiResponse, ListTimeOffApiArg>({
+        query: () => ({ url: `/me/time-off` }),
+        providesTags: ["providers"],
+      }),
+      addTimeOff: build.mutation<AddTimeOffApiResponse, AddTimeOffApiArg>({
+        query: (queryArg) => ({
+          url: `/me/time-off`,
+          method: "POST",
+          body: queryArg.timeOffInput,
+        }),
+        invalidatesTags: ["providers"],
+      }),
+      deleteTimeOff: build.mutation<
+        DeleteTimeOffApiResponse,
+        DeleteTimeOffApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/time-off/${encodeURIComponent(String(queryArg.timeOffId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["providers"],
+      }),
+      listOpenRequests: build.query<
+        ListOpenRequestsApiResponse,
+        ListOpenRequestsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/open`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["matching"],
+      }),
+      getOpenRequest: build.query<
+        GetOpenRequestApiResponse,
+        GetOpenRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/open/${encodeURIComponent(String(queryArg.requestId))}`,
+        }),
+        providesTags: ["matching"],
+      }),
+      getMatchHints: build.query<GetMatchHintsApiResponse, GetMatchHintsApiArg>(
+        {
+          query: () => ({ url: `/matching/hints` }),
+          providesTags: ["matching"],
+        },
+      ),
+      previewMatches: build.query<
+        PreviewMatchesApiResponse,
+        PreviewMatchesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/matching/preview`,
+          method: "POST",
+          body: queryArg.matchPreviewInput,
+        }),
+        providesTags: ["matching"],
       }),
       createRequest: build.mutation<
         CreateRequestApiResponse,
@@ -381,6 +461,44 @@ export type SignOutApiArg = void;
 export type GetAccountApiResponse =
   /** status 200 Successful Response */ Account;
 export type GetAccountApiArg = void;
+export type GetProviderProfileApiResponse =
+  /** status 200 Successful Response */ ProviderProfileOutput;
+export type GetProviderProfileApiArg = void;
+export type SaveProviderProfileApiResponse =
+  /** status 200 Successful Response */ ProviderProfileOutput;
+export type SaveProviderProfileApiArg = {
+  providerProfileInput: ProviderProfileInput;
+};
+export type ListTimeOffApiResponse =
+  /** status 200 Successful Response */ TimeOffPage;
+export type ListTimeOffApiArg = void;
+export type AddTimeOffApiResponse =
+  /** status 201 Successful Response */ TimeOffOutput;
+export type AddTimeOffApiArg = {
+  timeOffInput: TimeOffInput;
+};
+export type DeleteTimeOffApiResponse = unknown;
+export type DeleteTimeOffApiArg = {
+  timeOffId: string;
+};
+export type ListOpenRequestsApiResponse =
+  /** status 200 Successful Response */ OpenRequestPage;
+export type ListOpenRequestsApiArg = {
+  cursor?: string | null;
+};
+export type GetOpenRequestApiResponse =
+  /** status 200 Successful Response */ OpenRequestDetail;
+export type GetOpenRequestApiArg = {
+  requestId: string;
+};
+export type GetMatchHintsApiResponse =
+  /** status 200 Successful Response */ MatchHints;
+export type GetMatchHintsApiArg = void;
+export type PreviewMatchesApiResponse =
+  /** status 200 Successful Response */ MatchPreview;
+export type PreviewMatchesApiArg = {
+  matchPreviewInput: MatchPreviewInput;
+};
 export type CreateRequestApiResponse =
   /** status 201 Successful Response */ VisitDetail;
 export type CreateRequestApiArg = {
@@ -618,6 +736,36 @@ export type Account = {
   organisation: OrganisationOutput;
   hasProviderProfile: boolean;
 };
+export type ProviderType = "doctor" | "nurse" | "physical_therapist" | "other";
+export type AvailabilitySlot = {
+  weekday: number;
+  startMinute: number;
+  endMinute: number;
+};
+export type ProviderProfileOutput = {
+  userId: string;
+  providerType: ProviderType;
+  otherTypeLabel: string | null;
+  skills: string[];
+  verifiedSkills: string[];
+  baseAddress: string;
+  baseLat: number;
+  baseLng: number;
+  radiusKm: number;
+  availability: AvailabilitySlot[];
+  phone: string | null;
+};
+export type ProviderProfileInput = {
+  providerType: ProviderType;
+  otherTypeLabel?: string | null;
+  skills: string[];
+  baseAddress: string;
+  baseLat: number;
+  baseLng: number;
+  radiusKm: number;
+  availability: AvailabilitySlot[];
+  phone: string;
+};
 export type Status =
   | "open"
   | "accepted"
@@ -626,9 +774,126 @@ export type Status =
   | "completed"
   | "cancelled"
   | "expired";
-export type Timeliness = "on_time" | "at_risk" | "late" | "unfilled";
-export type ProviderType = "doctor" | "nurse" | "physical_therapist" | "other";
+export type CollidingVisit = {
+  id: string;
+  number: number;
+  status: Status;
+  neighbourhood: string;
+  windowStart: string;
+  windowEnd: string;
+  durationMin: number;
+};
+export type TimeOffOutput = {
+  id: string;
+  startDate: string;
+  endDate: string;
+  collidingVisits: CollidingVisit[];
+};
+export type TimeOffPage = {
+  items: TimeOffOutput[];
+  nextCursor: string | null;
+};
+export type TimeOffInput = {
+  startDate: string;
+  endDate: string;
+};
 export type Urgency = "routine" | "urgent";
+export type OpenRequest = {
+  id: string;
+  number: number;
+  version: number;
+  providerType: ProviderType;
+  requiredSkills: string[];
+  windowStart: string;
+  windowEnd: string;
+  durationMin: number;
+  urgency: Urgency;
+  neighbourhood: string;
+  /** From the provider's base, rounded to 0.5 km. */
+  distanceKm: number;
+  /** How many open visits of its series match the provider; 1 for a single visit. */
+  seriesSize: number;
+  isDirectOffer: boolean;
+};
+export type OpenRequestPage = {
+  items: OpenRequest[];
+  nextCursor: string | null;
+  /** The rows of all pages. A series is one row. */
+  totalCount: number;
+};
+export type TravelOrigin = "base" | "previous_visit";
+export type TravelFeasibility = {
+  origin: TravelOrigin;
+  minutesFromOrigin: number;
+  /** The provider can arrive within the window. */
+  isReachable: boolean;
+  /** Null when no visit follows soon. */
+  minutesToNextVisit: number | null;
+  /** True when no visit follows soon. */
+  isInTimeForNextVisit: boolean;
+};
+export type OpenRequestDetail = {
+  id: string;
+  number: number;
+  version: number;
+  providerType: ProviderType;
+  requiredSkills: string[];
+  windowStart: string;
+  windowEnd: string;
+  durationMin: number;
+  urgency: Urgency;
+  neighbourhood: string;
+  /** From the provider's base, rounded to 0.5 km. */
+  distanceKm: number;
+  /** How many open visits of its series match the provider; 1 for a single visit. */
+  seriesSize: number;
+  isDirectOffer: boolean;
+  travelFeasibility: TravelFeasibility;
+};
+export type RadiusHint = {
+  radiusKm: number;
+  requestCount: number;
+};
+export type SkillHint = {
+  skill: string;
+  requestCount: number;
+  /** True when the skill awaits only verification. */
+  isInProfile: boolean;
+};
+export type MatchHints = {
+  widerRadius: RadiusHint | null;
+  missingSkills: SkillHint[];
+  outsideAvailabilityCount: number;
+  timeOffCount: number;
+  overlapCount: number;
+};
+export type ExclusionCounts = {
+  providerType: number;
+  skills: number;
+  distance: number;
+  availability: number;
+  timeOff: number;
+  overlap: number;
+};
+export type SuggestedStart = {
+  windowStart: string;
+  freeCount: number;
+};
+export type MatchPreview = {
+  matchCount: number;
+  exclusionCounts: ExclusionCounts;
+  /** Up to three, earliest first, and only when `matchCount` is 0. */
+  suggestedStarts: SuggestedStart[];
+};
+export type MatchPreviewInput = {
+  providerType: ProviderType;
+  requiredSkills: string[];
+  lat: number;
+  lng: number;
+  windowStart: string;
+  durationMin: number;
+};
+export type Timeliness = "on_time" | "at_risk" | "late" | "unfilled";
 export type MissedReasonCode =
   "not_home" | "refused" | "hospitalised" | "unsafe" | "other";
 export type GeocodePrecision = "address" | "postcode";
@@ -1085,6 +1350,15 @@ export const {
   useSignInMutation,
   useSignOutMutation,
   useGetAccountQuery,
+  useGetProviderProfileQuery,
+  useSaveProviderProfileMutation,
+  useListTimeOffQuery,
+  useAddTimeOffMutation,
+  useDeleteTimeOffMutation,
+  useListOpenRequestsQuery,
+  useGetOpenRequestQuery,
+  useGetMatchHintsQuery,
+  usePreviewMatchesQuery,
   useCreateRequestMutation,
   useListRequestsQuery,
   useCreateSeriesMutation,

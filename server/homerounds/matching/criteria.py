@@ -1,5 +1,6 @@
 """The one definition of matching, as named SQL criteria over a provider and a visit."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum
@@ -16,15 +17,14 @@ from sqlalchemy import (
     cast,
     exists,
     func,
-    literal_column,
+    select,
 )
-from sqlalchemy.orm import aliased
 
 from homerounds.accounts.models import Organisation, User
 from homerounds.matching.travel import build_distance_km
 from homerounds.providers.availability import MINUTES_PER_DAY, MINUTES_PER_WEEK
 from homerounds.providers.models import ProviderProfile, ProviderType, TimeOff
-from homerounds.visits.models import ACTIVE_STATUSES, Status, VisitRequest
+from homerounds.visits.models import ACTIVE_STATUSES, VisitRequest, has_status
 
 # 1 January 1970 was a Thursday.
 EPOCH_MINUTE_OF_WEEK = 4 * MINUTES_PER_DAY
@@ -66,12 +66,16 @@ STORED_VISIT = VisitColumns(
     visit_end=VisitRequest.visit_end,
 )
 
-
-def build_status_filter(
-    status: SQLColumnExpression[Status], *statuses: Status
-) -> ColumnElement[bool]:
-    """Inline `statuses`, because a generic plan cannot match a partial index to a parameter."""
-    return status.in_([literal_column(f"'{member.value}'") for member in statuses])
+# Written like the double-booking constraint, so that its index serves the overlap criterion.
+ACTIVE_VISITS = (
+    select(
+        VisitRequest.id,
+        VisitRequest.assigned_provider_id,
+        func.tstzrange(VisitRequest.window_start, VisitRequest.visit_end).label("period"),
+    )
+    .where(has_status(*ACTIVE_STATUSES))
+    .subquery("active_visits")
+)
 
 
 def build_provider_scope(visit: VisitColumns) -> ColumnElement[bool]:
@@ -135,17 +139,16 @@ def build_time_off_criterion(visit: VisitColumns) -> ColumnElement[bool]:
 
 
 def build_overlap_criterion(visit: VisitColumns) -> ColumnElement[bool]:
-    assigned_visit = aliased(VisitRequest, name="assigned_visit")
     return ~(
         exists()
         .where(
-            assigned_visit.assigned_provider_id == ProviderProfile.user_id,
-            build_status_filter(assigned_visit.status, *ACTIVE_STATUSES),
-            assigned_visit.id.is_distinct_from(visit.id),
-            assigned_visit.window_start < visit.visit_end,
-            assigned_visit.visit_end > visit.window_start,
+            ACTIVE_VISITS.c.assigned_provider_id == ProviderProfile.user_id,
+            ACTIVE_VISITS.c.id.is_distinct_from(visit.id),
+            ACTIVE_VISITS.c.period.bool_op("&&")(
+                func.tstzrange(visit.window_start, visit.visit_end)
+            ),
         )
-        .correlate_except(assigned_visit)
+        .correlate_except(ACTIVE_VISITS)
     )
 
 
@@ -161,13 +164,13 @@ def build_match_criteria(visit: VisitColumns) -> dict[Criterion, ColumnElement[b
 
 
 def build_match_filter(
-    visit: VisitColumns, *, ignored: Criterion | None = None
+    visit: VisitColumns, *, ignored: Collection[Criterion] = ()
 ) -> ColumnElement[bool]:
-    """Select the providers in scope who meet every criterion but `ignored`."""
+    """Select the providers in scope who meet every criterion but those in `ignored`."""
     criteria = build_match_criteria(visit)
     return and_(
         build_provider_scope(visit),
-        *(condition for criterion, condition in criteria.items() if criterion is not ignored),
+        *(condition for criterion, condition in criteria.items() if criterion not in ignored),
     )
 
 

@@ -1,3 +1,50 @@
 from fastapi import APIRouter
 
+from homerounds.accounts.dependencies import CurrentCaseManager, CurrentProvider
+from homerounds.dependencies import Now, ReadSession
+from homerounds.matching import hints, open_requests, preview
+from homerounds.matching.schemas import (
+    MatchHints,
+    MatchPreview,
+    MatchPreviewInput,
+    OpenRequestDetail,
+    OpenRequestPage,
+)
+from homerounds.pagination import Cursor
+from homerounds.parameters import RequestId
+
 router = APIRouter(tags=["matching"])
+
+
+@router.get("/requests/open")
+async def list_open_requests(
+    caller: CurrentProvider, session: ReadSession, now: Now, cursor: Cursor = None
+) -> OpenRequestPage:
+    """Matching requests by urgency, then start, then distance."""
+    return await open_requests.list_open_requests(
+        session, provider_id=caller.id, cursor=cursor, now=now
+    )
+
+
+@router.get("/requests/open/{requestId}")
+async def get_open_request(
+    request_id: RequestId, caller: CurrentProvider, session: ReadSession, now: Now
+) -> OpenRequestDetail:
+    """For the accept sheet. 404 once the request is taken, has started or does not match."""
+    return await open_requests.get_open_request(
+        session, provider_id=caller.id, request_id=request_id, now=now
+    )
+
+
+@router.get("/matching/hints")
+async def get_match_hints(caller: CurrentProvider, session: ReadSession, now: Now) -> MatchHints:
+    """404 `profile_missing`."""
+    return await hints.get_match_hints(session, provider_id=caller.id, now=now)
+
+
+@router.post("/matching/preview")
+async def preview_matches(
+    body: MatchPreviewInput, caller: CurrentCaseManager, session: ReadSession, now: Now
+) -> MatchPreview:
+    """Writes nothing. Fields that matching does not read are ignored."""
+    return await preview.preview_matches(session, caller=caller, body=body, now=now)
