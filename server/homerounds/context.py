@@ -1,7 +1,8 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from homerounds.clock import Clock
 from homerounds.database import Database
+from homerounds.live.broker import EventBroker
 from homerounds.mail.mailer import Mailer
 from homerounds.settings import Settings
 
@@ -14,3 +15,4 @@ class AppContext:
     clock: Clock
     mailer: Mailer
     database: Database
+    broker: EventBroker = field(default_factory=EventBroker)

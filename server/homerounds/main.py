@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -9,7 +10,8 @@ from homerounds.clock import Clock, SystemClock
 from homerounds.context import AppContext
 from homerounds.database import Database
 from homerounds.error_handlers import register_error_handlers
-from homerounds.jobs import create_scheduler
+from homerounds.jobs import run_scheduler
+from homerounds.live.listener import listen_for_events
 from homerounds.mail.mailer import Mailer, SmtpMailer
 from homerounds.middleware import ResponseHeadersMiddleware
 from homerounds.routes import router
@@ -19,10 +21,10 @@ from homerounds.settings import Settings
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
-    scheduler = create_scheduler(context)
-    scheduler.start()
-    yield
-    scheduler.shutdown()
+    async with run_scheduler(context), asyncio.TaskGroup() as tasks:
+        listener = tasks.create_task(listen_for_events(context))
+        yield
+        listener.cancel()
     await context.database.close()
 
 

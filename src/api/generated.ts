@@ -2,11 +2,13 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "health",
   "accounts",
+  "live",
   "providers",
   "matching",
   "visits",
   "places",
   "records",
+  "notifications",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -33,6 +35,13 @@ const injectedRtkApi = api
           body: queryArg.signInInput,
         }),
         invalidatesTags: ["accounts"],
+      }),
+      describeLiveSocket: build.query<
+        DescribeLiveSocketApiResponse,
+        DescribeLiveSocketApiArg
+      >({
+        query: () => ({ url: `/live` }),
+        providesTags: ["live"],
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
         query: () => ({ url: `/auth/logout`, method: "POST" }),
@@ -440,6 +449,42 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["records"],
       }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["notifications"],
+      }),
+      getUnreadCount: build.query<
+        GetUnreadCountApiResponse,
+        GetUnreadCountApiArg
+      >({
+        query: () => ({ url: `/notifications/unread-count` }),
+        providesTags: ["notifications"],
+      }),
+      markAllNotificationsRead: build.mutation<
+        MarkAllNotificationsReadApiResponse,
+        MarkAllNotificationsReadApiArg
+      >({
+        query: () => ({ url: `/notifications/read-all`, method: "POST" }),
+        invalidatesTags: ["notifications"],
+      }),
+      markNotificationRead: build.mutation<
+        MarkNotificationReadApiResponse,
+        MarkNotificationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/${encodeURIComponent(String(queryArg.notificationId))}/read`,
+          method: "POST",
+        }),
+        invalidatesTags: ["notifications"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -456,6 +501,8 @@ export type SignInApiResponse =
 export type SignInApiArg = {
   signInInput: SignInInput;
 };
+export type DescribeLiveSocketApiResponse = unknown;
+export type DescribeLiveSocketApiArg = void;
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
 export type GetAccountApiResponse =
@@ -680,6 +727,20 @@ export type RemoveAttachmentApiArg = {
   recordId: string;
   attachmentId: string;
 };
+export type ListNotificationsApiResponse =
+  /** status 200 Successful Response */ NotificationPage;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+};
+export type GetUnreadCountApiResponse =
+  /** status 200 Successful Response */ UnreadCount;
+export type GetUnreadCountApiArg = void;
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = void;
+export type MarkNotificationReadApiResponse = unknown;
+export type MarkNotificationReadApiArg = {
+  notificationId: string;
+};
 export type Health = {
   status: "ok";
 };
@@ -731,6 +792,55 @@ export type SignInInput = {
   email: string;
   password: string;
 };
+export type SignalType = "ready" | "resync" | "heartbeat";
+export type LiveSignal = {
+  type: SignalType;
+};
+export type EventType =
+  | "request_changed"
+  | "record_changed"
+  | "notifications_changed"
+  | "team_changed"
+  | "account_changed"
+  | "sessions_ended";
+export type LiveEvent = {
+  type: EventType;
+  subjectId: string | null;
+};
+export type NotificationKind =
+  | "request_offered"
+  | "request_offered_directly"
+  | "request_cancelled"
+  | "provider_released"
+  | "record_requested"
+  | "request_accepted"
+  | "provider_withdrew"
+  | "provider_deactivated"
+  | "request_transferred"
+  | "request_unfilled"
+  | "request_at_risk"
+  | "request_late"
+  | "request_expired"
+  | "arrival_delayed"
+  | "record_fulfilled"
+  | "record_declined"
+  | "visit_missed";
+export type NotificationItem = {
+  id: string;
+  kind: NotificationKind;
+  title: string;
+  body: string;
+  requestId: string;
+  recordId: string | null;
+  visitCount: number;
+  createdAt: string;
+  readAt: string | null;
+};
+export type PushMessage = {
+  type: "push";
+  notification: NotificationItem;
+};
+export type LiveMessage = LiveSignal | LiveEvent | PushMessage;
 export type Account = {
   user: UserOutput;
   organisation: OrganisationOutput;
@@ -1344,10 +1454,18 @@ export type RecordDeclineInput = {
 export type BodyUploadAttachments = {
   files: Blob[];
 };
+export type NotificationPage = {
+  items: NotificationItem[];
+  nextCursor: string | null;
+};
+export type UnreadCount = {
+  unreadCount: number;
+};
 export const {
   useGetHealthQuery,
   useSignUpMutation,
   useSignInMutation,
+  useDescribeLiveSocketQuery,
   useSignOutMutation,
   useGetAccountQuery,
   useGetProviderProfileQuery,
@@ -1391,4 +1509,8 @@ export const {
   useUploadAttachmentsMutation,
   useGetAttachmentQuery,
   useRemoveAttachmentMutation,
+  useListNotificationsQuery,
+  useGetUnreadCountQuery,
+  useMarkAllNotificationsReadMutation,
+  useMarkNotificationReadMutation,
 } = injectedRtkApi;

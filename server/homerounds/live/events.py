@@ -1,13 +1,15 @@
-"""Events for open apps. They carry ids only, and PostgreSQL delivers them on commit."""
+"""Events for open apps. They carry no patient data, and PostgreSQL delivers them on commit."""
 
 from collections.abc import Iterable
 from enum import StrEnum
+from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import Text, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from homerounds.notifications.schemas import NotificationItem
 from homerounds.schemas import ApiModel
 
 CHANNEL = "homerounds_live"
@@ -31,9 +33,14 @@ class LiveEvent(ApiModel):
     subject_id: UUID | None = None
 
 
+class PushMessage(ApiModel):
+    type: Literal["push"] = "push"
+    notification: NotificationItem
+
+
 class AddressedEvent(ApiModel):
     user_ids: list[UUID]
-    event: LiveEvent
+    event: LiveEvent | PushMessage
 
 
 NOTIFY_STATEMENT = select(
@@ -50,11 +57,18 @@ async def publish_event(
 ) -> None:
     recipient_ids = list(set(user_ids))
     event = LiveEvent(type=event_type, subject_id=subject_id)
-    payloads = [
+    addressed_events = [
         AddressedEvent(
             user_ids=recipient_ids[index : index + MAX_RECIPIENTS_PER_PAYLOAD], event=event
-        ).model_dump_json()
+        )
         for index in range(0, len(recipient_ids), MAX_RECIPIENTS_PER_PAYLOAD)
     ]
+    await publish_addressed_events(session, addressed_events)
+
+
+async def publish_addressed_events(
+    session: AsyncSession, addressed_events: Iterable[AddressedEvent]
+) -> None:
+    payloads = [addressed_event.model_dump_json() for addressed_event in addressed_events]
     if payloads:
         await session.execute(NOTIFY_STATEMENT, {"payloads": payloads})

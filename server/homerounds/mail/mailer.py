@@ -29,7 +29,8 @@ class SmtpMailer:
         message = EmailMessage()
         message["From"] = self.settings.email_from
         message["To"] = recipient
-        message["Subject"] = subject
+        # A header cannot hold a line break.
+        message["Subject"] = " ".join(subject.split())
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=self.settings.public_url.host)
         message.set_content(body)

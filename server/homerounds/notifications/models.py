@@ -31,6 +31,9 @@ class NotificationKind(StrEnum):
     VISIT_MISSED = "visit_missed"
 
 
+OFFER_KINDS = (NotificationKind.REQUEST_OFFERED, NotificationKind.REQUEST_OFFERED_DIRECTLY)
+
+
 class Notification(Base):
     __tablename__ = "notifications"
     __table_args__ = (
@@ -46,6 +49,9 @@ class Notification(Base):
     record_id: Mapped[UUID | None]
     # Above 1 when the notification covers several requests, of which `request_id` is the first.
     visit_count: Mapped[int]
+    # Stored as written, so that a later change to the request's window does not alter them.
+    title: Mapped[str] = mapped_column(server_default="")
+    body: Mapped[str] = mapped_column(server_default="")
     created_at: Mapped[datetime]
     read_at: Mapped[datetime | None]
     # Cleared once the notification is read or e-mailed.
