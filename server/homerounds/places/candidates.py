@@ -6,7 +6,7 @@ from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from homerounds.places.models import STREET_WORDS_SQL
-from homerounds.places.words import GENERIC_WORDS, abbreviate_word, list_abbreviations
+from homerounds.places.words import DIRECTIONS, GENERIC_WORDS, abbreviate_word, list_abbreviations
 
 # A shorter prefix matches too much of the word index.
 MIN_WORD_PREFIX_LENGTH = 3
@@ -78,21 +78,28 @@ async def select_by_prefix(
     return [AddressRow(*row) for row in await session.execute(SELECT_BY_PREFIX, parameters)]
 
 
+def build_word_term(word: str) -> str:
+    # split_words leaves no quote or backslash in a word.
+    key_word = abbreviate_word(word)
+    is_prefix = len(key_word) >= MIN_WORD_PREFIX_LENGTH and key_word not in GENERIC_WORDS
+    return f"'{key_word}':*" if is_prefix else f"'{key_word}'"
+
+
 def build_word_query(words: list[str]) -> str | None:
-    """Return a tsquery for the house number and the first distinctive word, if there is one."""
-    house_numbers = [word for word in words if word.isdigit()][:1]
+    """Return a tsquery for the house number and the start of the street's name, if typed."""
+    numbers = [word for word in words if word.isdigit()]
     names = [
         word
         for word in words
-        if len(word) >= MIN_WORD_PREFIX_LENGTH
-        and word[-1].isalpha()
-        and abbreviate_word(word) not in GENERIC_WORDS
+        if len(word) > 1 and word[-1].isalpha() and abbreviate_word(word) not in DIRECTIONS.values()
     ]
     if not names:
         return None
-    # split_words leaves no quote or backslash in a word.
-    terms = [f"'{number}'" for number in house_numbers] + [f"'{abbreviate_word(names[0])}':*"]
-    return " & ".join(terms)
+    # A generic word alone, as in "St Paul St" or "Park Ave", matches too many streets.
+    name_word_count = 2 if abbreviate_word(names[0]) in GENERIC_WORDS else 1
+    terms = [f"'{number}'" for number in numbers[:1]]
+    terms += map(build_word_term, names[:name_word_count])
+    return " & ".join(terms) if len(terms) >= name_word_count else None
 
 
 async def select_by_words(

@@ -16,6 +16,11 @@ MAX_ZIP_DISTANCE_KM = 300
 # A spreadsheet saves 02139 as 2139, 2139.0 or '02139, and may drop the hyphen of ZIP+4.
 ZIP_CODE_PATTERN = re.compile(r"'?([0-9]{3,5})(?:[- ]?[0-9]{4})?(?:[.,]0+)?")
 DECIMAL_ZEROS_PATTERN = re.compile(r"[.,]0+$")
+UNSTORABLE_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
+# A spreadsheet saves the house number 1-2 as 2-Jan or 1/2/2027.
+DATE_PATTERN = re.compile(
+    r"JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC|/[0-9]+/|[0-9]{4}-[0-9]{2}-[0-9]{2}"
+)
 MISSING_VALUES = {"n/a", "#n/a", "na", "null", "<null>", "none", "nan", "-"}
 
 
@@ -39,15 +44,15 @@ class ZipArea(NamedTuple):
 
 
 class InvalidRecordError(Exception):
-    """The message is the reason that the import report shows."""
+    """The message is the reason in the import report, where it follows "12 with"."""
 
 
 def clean_text(text: str) -> str:
     cleaned_text = " ".join(text.split())
     if len(cleaned_text) > MAX_FIELD_LENGTH:
-        raise InvalidRecordError(f"a value is longer than {MAX_FIELD_LENGTH} characters")
-    if "\x00" in cleaned_text:
-        raise InvalidRecordError("a value contains a NUL character")
+        raise InvalidRecordError(f"a value longer than {MAX_FIELD_LENGTH} characters")
+    if UNSTORABLE_PATTERN.search(cleaned_text):
+        raise InvalidRecordError("a NUL or surrogate character")
     return "" if cleaned_text.lower() in MISSING_VALUES else cleaned_text
 
 
@@ -76,9 +81,9 @@ def parse_position(record: SourceRecord) -> Position:
             for text in (record.lat, record.lng)
         )
     except ValueError as error:
-        raise InvalidRecordError("coordinates are not decimal numbers") from error
+        raise InvalidRecordError("coordinates that are not decimal numbers") from error
     if not (-90 <= lat <= 90 and -180 <= lng <= 180):
-        raise InvalidRecordError("coordinates are not a latitude and longitude in degrees")
+        raise InvalidRecordError("coordinates that are not in degrees")
     if lat == 0 or lng == 0:
         raise InvalidRecordError("no coordinates")
     return Position(lat, lng)
@@ -102,7 +107,9 @@ class AddressBuilder:
                 Position(position.lat, -position.lng),
             ):
                 if estimate_distance_km(area.centre, mistake) <= MAX_ZIP_DISTANCE_KM:
-                    raise InvalidRecordError("coordinates are swapped or lack their minus sign")
+                    raise InvalidRecordError(
+                        "coordinates that are swapped or lack their minus sign"
+                    )
         return postcode, None
 
     def build_address(self, record: SourceRecord) -> AddressRow:
@@ -111,16 +118,20 @@ class AddressBuilder:
         if not street_key:
             raise InvalidRecordError("no street")
         number = DECIMAL_ZEROS_PATTERN.sub("", clean_text(record.number)).upper()
+        if DATE_PATTERN.search(number):
+            raise InvalidRecordError("a date in place of the house number")
         if number:
             street, street_key = f"{number} {street}", f"{build_key(number)} {street_key}".strip()
-        if not any(word.isdigit() and word.strip("0") for word in street_key.split()[:2]):
+        if not any(word.isdigit() for word in street_key.split()[:2]):
             raise InvalidRecordError("no house number")
 
         postcode, area = self.resolve_postcode(record.postcode, position)
-        city = normalise_name(record.city)[0] or self.default_city or (area.city if area else "")
+        city = normalise_name(record.city)[0] or normalise_name(self.default_city)[0]
+        city = city or (area.city if area else "")
         if not city and not postcode:
             raise InvalidRecordError("no city or postcode (supply one with --city)")
-        region = clean_text(record.region) or self.default_region or (area.region if area else "")
+        region = clean_text(record.region) or clean_text(self.default_region)
+        region = region or (area.region if area else "")
         region = region.upper() if len(region) <= 3 else normalise_name(region)[0]
         locality_key = " ".join(
             key for part in (city, region, postcode) if (key := normalise_name(part)[1])
