@@ -1,10 +1,14 @@
 from typing import Annotated
 
-from pydantic import AnyUrl, Field, HttpUrl, PostgresDsn, SecretStr, UrlConstraints
+from pydantic import AnyUrl, Field, HttpUrl, SecretStr, UrlConstraints
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_JWT_SECRET_LENGTH = 32
 
+# Unlike PostgresDsn, this allows an empty host, which selects the Unix socket.
+DatabaseUrl = Annotated[
+    AnyUrl, UrlConstraints(allowed_schemes=["postgresql", "postgres", "postgresql+psycopg"])
+]
 SmtpUrl = Annotated[
     AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtp+starttls", "smtps"], host_required=True)
 ]
@@ -16,7 +20,7 @@ class DatabaseSettings(BaseSettings):
     # Inputs hold credentials, so validation errors must not print them.
     model_config = SettingsConfigDict(env_file=".env", extra="ignore", hide_input_in_errors=True)
 
-    database_url: PostgresDsn
+    database_url: DatabaseUrl
 
 
 class Settings(DatabaseSettings):
@@ -24,3 +28,6 @@ class Settings(DatabaseSettings):
     smtp_url: SmtpUrl
     email_from: str
     public_url: HttpUrl
+    sign_up_enabled: bool = True
+    # Counted for each client address.
+    max_sign_ups_per_hour: int = Field(default=120, ge=1)

@@ -3,6 +3,7 @@ export const addTagTypes = [
   "health",
   "accounts",
   "live",
+  "team",
   "providers",
   "matching",
   "visits",
@@ -20,6 +21,28 @@ const injectedRtkApi = api
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
       }),
+      requestPasswordReset: build.mutation<
+        RequestPasswordResetApiResponse,
+        RequestPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/forgot-password`,
+          method: "POST",
+          body: queryArg.forgotPasswordInput,
+        }),
+        invalidatesTags: ["accounts"],
+      }),
+      resetPassword: build.mutation<
+        ResetPasswordApiResponse,
+        ResetPasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/reset-password`,
+          method: "POST",
+          body: queryArg.resetPasswordInput,
+        }),
+        invalidatesTags: ["accounts"],
+      }),
       signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
         query: (queryArg) => ({
           url: `/auth/signup`,
@@ -36,6 +59,27 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["accounts"],
       }),
+      previewInvite: build.mutation<
+        PreviewInviteApiResponse,
+        PreviewInviteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/invite-preview`,
+          method: "POST",
+          body: queryArg.inviteLookupInput,
+        }),
+        invalidatesTags: ["accounts"],
+      }),
+      acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/auth/accept-invite`,
+            method: "POST",
+            body: queryArg.acceptInviteInput,
+          }),
+          invalidatesTags: ["accounts"],
+        },
+      ),
       describeLiveSocket: build.query<
         DescribeLiveSocketApiResponse,
         DescribeLiveSocketApiArg
@@ -43,13 +87,223 @@ const injectedRtkApi = api
         query: () => ({ url: `/live` }),
         providesTags: ["live"],
       }),
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/password`,
+          method: "POST",
+          body: queryArg.changePasswordInput,
+        }),
+        invalidatesTags: ["accounts"],
+      }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
         query: () => ({ url: `/auth/logout`, method: "POST" }),
+        invalidatesTags: ["accounts"],
+      }),
+      signOutEverywhere: build.mutation<
+        SignOutEverywhereApiResponse,
+        SignOutEverywhereApiArg
+      >({
+        query: () => ({ url: `/auth/logout-all`, method: "POST" }),
         invalidatesTags: ["accounts"],
       }),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["accounts"],
+      }),
+      updateAccount: build.mutation<
+        UpdateAccountApiResponse,
+        UpdateAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.accountInput,
+        }),
+        invalidatesTags: ["accounts"],
+      }),
+      createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/auth/invite`,
+            method: "POST",
+            body: queryArg.inviteInput,
+          }),
+          invalidatesTags: ["team"],
+        },
+      ),
+      createBulkInvites: build.mutation<
+        CreateBulkInvitesApiResponse,
+        CreateBulkInvitesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invites/bulk`,
+          method: "POST",
+          body: queryArg.bulkInviteInput,
+        }),
+        invalidatesTags: ["team"],
+      }),
+      listInvites: build.query<ListInvitesApiResponse, ListInvitesApiArg>({
+        query: (queryArg) => ({
+          url: `/invites`,
+          params: {
+            q: queryArg.q,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["team"],
+      }),
+      resendInvite: build.mutation<ResendInviteApiResponse, ResendInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/invites/${encodeURIComponent(String(queryArg.inviteId))}/resend`,
+            method: "POST",
+          }),
+          invalidatesTags: ["team"],
+        },
+      ),
+      createInviteLink: build.mutation<
+        CreateInviteLinkApiResponse,
+        CreateInviteLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invites/${encodeURIComponent(String(queryArg.inviteId))}/link`,
+          method: "POST",
+        }),
+        invalidatesTags: ["team"],
+      }),
+      revokeInvite: build.mutation<RevokeInviteApiResponse, RevokeInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/invites/${encodeURIComponent(String(queryArg.inviteId))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["team"],
+        },
+      ),
+      previewDeactivation: build.query<
+        PreviewDeactivationApiResponse,
+        PreviewDeactivationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/team/${encodeURIComponent(String(queryArg.userId))}/deactivation-preview`,
+        }),
+        providesTags: ["team"],
+      }),
+      deactivateMember: build.mutation<
+        DeactivateMemberApiResponse,
+        DeactivateMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/team/${encodeURIComponent(String(queryArg.userId))}/deactivate`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["team"],
+      }),
+      reactivateMember: build.mutation<
+        ReactivateMemberApiResponse,
+        ReactivateMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/team/${encodeURIComponent(String(queryArg.userId))}/reactivate`,
+          method: "POST",
+        }),
+        invalidatesTags: ["team"],
+      }),
+      previewAccountClosure: build.query<
+        PreviewAccountClosureApiResponse,
+        PreviewAccountClosureApiArg
+      >({
+        query: () => ({ url: `/me/closure-preview` }),
+        providesTags: ["team"],
+      }),
+      closeAccount: build.mutation<CloseAccountApiResponse, CloseAccountApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/me/close`,
+            method: "POST",
+            body: queryArg.closeAccountInput,
+          }),
+          invalidatesTags: ["team"],
+        },
+      ),
+      listTeam: build.query<ListTeamApiResponse, ListTeamApiArg>({
+        query: (queryArg) => ({
+          url: `/team`,
+          params: {
+            q: queryArg.q,
+            section: queryArg.section,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["team"],
+      }),
+      getTeamMember: build.query<GetTeamMemberApiResponse, GetTeamMemberApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/team/${encodeURIComponent(String(queryArg.userId))}`,
+          }),
+          providesTags: ["team"],
+        },
+      ),
+      setVerifiedSkills: build.mutation<
+        SetVerifiedSkillsApiResponse,
+        SetVerifiedSkillsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/team/${encodeURIComponent(String(queryArg.userId))}/verified-skills`,
+          method: "PUT",
+          body: queryArg.verifiedSkillsInput,
+        }),
+        invalidatesTags: ["team"],
+      }),
+      setAdminFlag: build.mutation<SetAdminFlagApiResponse, SetAdminFlagApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/team/${encodeURIComponent(String(queryArg.userId))}/admin`,
+            method: "PUT",
+            body: queryArg.adminFlagInput,
+          }),
+          invalidatesTags: ["team"],
+        },
+      ),
+      listColleagues: build.query<
+        ListColleaguesApiResponse,
+        ListColleaguesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/colleagues`,
+          params: {
+            q: queryArg.q,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["team"],
+      }),
+      setOrganisationSkills: build.mutation<
+        SetOrganisationSkillsApiResponse,
+        SetOrganisationSkillsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/organisation/skills`,
+          method: "PUT",
+          body: queryArg.skillListInput,
+        }),
+        invalidatesTags: ["team"],
+      }),
+      updateOrganisation: build.mutation<
+        UpdateOrganisationApiResponse,
+        UpdateOrganisationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/organisation`,
+          method: "PATCH",
+          body: queryArg.organisationInput,
+        }),
+        invalidatesTags: ["team"],
       }),
       getProviderProfile: build.query<
         GetProviderProfileApiResponse,
@@ -491,6 +745,15 @@ const injectedRtkApi = api
 export { injectedRtkApi as generatedApi };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  forgotPasswordInput: ForgotPasswordInput;
+};
+export type ResetPasswordApiResponse =
+  /** status 200 Successful Response */ SignedInAccount;
+export type ResetPasswordApiArg = {
+  resetPasswordInput: ResetPasswordInput;
+};
 export type SignUpApiResponse =
   /** status 201 Successful Response */ SignedInAccount;
 export type SignUpApiArg = {
@@ -501,13 +764,127 @@ export type SignInApiResponse =
 export type SignInApiArg = {
   signInInput: SignInInput;
 };
+export type PreviewInviteApiResponse =
+  /** status 200 Successful Response */ InvitePreview;
+export type PreviewInviteApiArg = {
+  inviteLookupInput: InviteLookupInput;
+};
+export type AcceptInviteApiResponse =
+  /** status 201 Successful Response */ SignedInAccount;
+export type AcceptInviteApiArg = {
+  acceptInviteInput: AcceptInviteInput;
+};
 export type DescribeLiveSocketApiResponse = unknown;
 export type DescribeLiveSocketApiArg = void;
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  changePasswordInput: ChangePasswordInput;
+};
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type SignOutEverywhereApiResponse = unknown;
+export type SignOutEverywhereApiArg = void;
 export type GetAccountApiResponse =
   /** status 200 Successful Response */ Account;
 export type GetAccountApiArg = void;
+export type UpdateAccountApiResponse =
+  /** status 200 Successful Response */ Account;
+export type UpdateAccountApiArg = {
+  accountInput: AccountInput;
+};
+export type CreateInviteApiResponse =
+  /** status 201 Successful Response */ CreatedInvite;
+export type CreateInviteApiArg = {
+  inviteInput: InviteInput;
+};
+export type CreateBulkInvitesApiResponse =
+  /** status 200 Successful Response */ BulkInviteResults;
+export type CreateBulkInvitesApiArg = {
+  bulkInviteInput: BulkInviteInput;
+};
+export type ListInvitesApiResponse =
+  /** status 200 Successful Response */ InvitePage;
+export type ListInvitesApiArg = {
+  q?: string;
+  cursor?: string | null;
+};
+export type ResendInviteApiResponse =
+  /** status 200 Successful Response */ SharedInvite;
+export type ResendInviteApiArg = {
+  inviteId: string;
+};
+export type CreateInviteLinkApiResponse =
+  /** status 200 Successful Response */ SharedInvite;
+export type CreateInviteLinkApiArg = {
+  inviteId: string;
+};
+export type RevokeInviteApiResponse = unknown;
+export type RevokeInviteApiArg = {
+  inviteId: string;
+};
+export type PreviewDeactivationApiResponse =
+  /** status 200 Successful Response */ DeactivationPreview;
+export type PreviewDeactivationApiArg = {
+  userId: string;
+};
+export type DeactivateMemberApiResponse =
+  /** status 200 Successful Response */ TeamMemberDetail;
+export type DeactivateMemberApiArg = {
+  userId: string;
+  body: DeactivationInput | null;
+};
+export type ReactivateMemberApiResponse =
+  /** status 200 Successful Response */ TeamMemberDetail;
+export type ReactivateMemberApiArg = {
+  userId: string;
+};
+export type PreviewAccountClosureApiResponse =
+  /** status 200 Successful Response */ DeactivationPreview;
+export type PreviewAccountClosureApiArg = void;
+export type CloseAccountApiResponse = unknown;
+export type CloseAccountApiArg = {
+  closeAccountInput: CloseAccountInput;
+};
+export type ListTeamApiResponse =
+  /** status 200 Successful Response */ TeamPage;
+export type ListTeamApiArg = {
+  q?: string;
+  section?: TeamSection | null;
+  cursor?: string | null;
+};
+export type GetTeamMemberApiResponse =
+  /** status 200 Successful Response */ TeamMemberDetail;
+export type GetTeamMemberApiArg = {
+  userId: string;
+};
+export type SetVerifiedSkillsApiResponse =
+  /** status 200 Successful Response */ TeamMemberDetail;
+export type SetVerifiedSkillsApiArg = {
+  userId: string;
+  verifiedSkillsInput: VerifiedSkillsInput;
+};
+export type SetAdminFlagApiResponse =
+  /** status 200 Successful Response */ TeamMemberDetail;
+export type SetAdminFlagApiArg = {
+  userId: string;
+  adminFlagInput: AdminFlagInput;
+};
+export type ListColleaguesApiResponse =
+  /** status 200 Successful Response */ ColleaguePage;
+export type ListColleaguesApiArg = {
+  q?: string;
+  cursor?: string | null;
+};
+export type SetOrganisationSkillsApiResponse =
+  /** status 200 Successful Response */ OrganisationOutput;
+export type SetOrganisationSkillsApiArg = {
+  skillListInput: SkillListInput;
+};
+export type UpdateOrganisationApiResponse =
+  /** status 200 Successful Response */ OrganisationOutput;
+export type UpdateOrganisationApiArg = {
+  organisationInput: OrganisationInput;
+};
 export type GetProviderProfileApiResponse =
   /** status 200 Successful Response */ ProviderProfileOutput;
 export type GetProviderProfileApiArg = void;
@@ -752,6 +1129,9 @@ export type ErrorResponse = {
   } | null;
   requestId: string | null;
 };
+export type ForgotPasswordInput = {
+  email: string;
+};
 export type Role = "case_manager" | "provider";
 export type UserOutput = {
   id: string;
@@ -780,6 +1160,10 @@ export type SignedInAccount = {
   hasProviderProfile: boolean;
   token: string;
 };
+export type ResetPasswordInput = {
+  resetToken: string;
+  newPassword: string;
+};
 export type SignUpInput = {
   email: string;
   password: string;
@@ -791,6 +1175,22 @@ export type SignUpInput = {
 export type SignInInput = {
   email: string;
   password: string;
+};
+export type InvitePreview = {
+  organisationName: string;
+  email: string;
+  role: Role | null;
+  isAdmin: boolean;
+  expiresAt: string;
+};
+export type InviteLookupInput = {
+  inviteToken: string;
+};
+export type AcceptInviteInput = {
+  inviteToken: string;
+  password: string;
+  displayName: string;
+  role?: Role | null;
 };
 export type SignalType = "ready" | "resync" | "heartbeat";
 export type LiveSignal = {
@@ -841,16 +1241,172 @@ export type PushMessage = {
   notification: NotificationItem;
 };
 export type LiveMessage = LiveSignal | LiveEvent | PushMessage;
+export type ChangePasswordInput = {
+  currentPassword: string;
+  newPassword: string;
+};
 export type Account = {
   user: UserOutput;
   organisation: OrganisationOutput;
   hasProviderProfile: boolean;
 };
+export type AccountInput = {
+  displayName?: string | null;
+  phone?: string | null;
+  pushEnabled?: boolean | null;
+  emailEnabled?: boolean | null;
+};
+export type InviteStatus = "pending" | "expired";
+export type InviteOutput = {
+  id: string;
+  orgId: string;
+  email: string;
+  role: Role | null;
+  isAdmin: boolean;
+  status: InviteStatus;
+  createdAt: string;
+  expiresAt: string;
+};
+export type CreatedInvite = {
+  invite: InviteOutput;
+  inviteToken: string;
+  inviteLink: string;
+  token: string;
+  user: UserOutput;
+};
+export type InviteInput = {
+  role?: Role | null;
+  isAdmin?: boolean;
+  email: string;
+};
+export type BulkInviteStatus =
+  | "invited"
+  | "already_invited"
+  | "already_member"
+  | "deactivated_member"
+  | "invalid";
+export type BulkInviteResult = {
+  email: string;
+  status: BulkInviteStatus;
+  inviteId: string | null;
+};
+export type BulkInviteResults = {
+  items: BulkInviteResult[];
+};
+export type BulkInviteInput = {
+  role?: Role | null;
+  isAdmin?: boolean;
+  emails: string;
+};
+export type InvitePage = {
+  items: InviteOutput[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type SharedInvite = {
+  invite: InviteOutput;
+  inviteToken: string;
+  inviteLink: string;
+};
+export type DeactivationPreview = {
+  isLastAdmin: boolean;
+  requiresSuccessor: boolean;
+  /** Move to the successor. */
+  unfinishedRequestCount: number;
+  /** Accepted or en route; they return to open. */
+  releasedVisitCount: number;
+  /** Stay assigned; their case manager is told. */
+  checkedInVisitCount: number;
+  /** Declined for a provider; move to the successor for a case manager. */
+  pendingRecordCount: number;
+  /** Sent or shared by this admin; they expire. */
+  pendingInviteCount: number;
+};
+export type TeamSection = "skills_to_verify" | "providers" | "case_managers";
 export type ProviderType = "doctor" | "nurse" | "physical_therapist" | "other";
 export type AvailabilitySlot = {
   weekday: number;
   startMinute: number;
   endMinute: number;
+};
+export type TeamMemberDetail = {
+  id: string;
+  section: TeamSection;
+  displayName: string;
+  email: string;
+  phone: string | null;
+  role: Role;
+  isAdmin: boolean;
+  active: boolean;
+  providerType: ProviderType | null;
+  otherTypeLabel: string | null;
+  radiusKm: number | null;
+  skills: string[];
+  verifiedSkills: string[];
+  baseAddress: string | null;
+  availability: AvailabilitySlot[];
+  createdAt: string;
+};
+export type DeactivationInput = {
+  successorId?: string | null;
+};
+export type CloseAccountInput = {
+  successorId?: string | null;
+  password: string;
+};
+export type TeamMember = {
+  id: string;
+  section: TeamSection;
+  displayName: string;
+  email: string;
+  phone: string | null;
+  role: Role;
+  isAdmin: boolean;
+  active: boolean;
+  providerType: ProviderType | null;
+  otherTypeLabel: string | null;
+  radiusKm: number | null;
+  skills: string[];
+  verifiedSkills: string[];
+};
+export type TeamSectionCounts = {
+  skillsToVerify: number;
+  providers: number;
+  caseManagers: number;
+};
+export type TeamPage = {
+  items: TeamMember[];
+  nextCursor: string | null;
+  sectionCounts: TeamSectionCounts;
+  totalCount: number;
+};
+export type VerifiedSkillsInput = {
+  verifiedSkills: string[];
+};
+export type AdminFlagInput = {
+  isAdmin: boolean;
+};
+export type Colleague = {
+  id: string;
+  displayName: string;
+  email: string;
+  isAdmin: boolean;
+};
+export type ColleaguePage = {
+  items: Colleague[];
+  nextCursor: string | null;
+};
+export type SkillRenameInput = {
+  oldName: string;
+  newName: string;
+};
+export type SkillListInput = {
+  skills: string[];
+  renames?: SkillRenameInput[];
+  previousSkills?: string[] | null;
+};
+export type OrganisationInput = {
+  checkInRadiusM: number;
 };
 export type ProviderProfileOutput = {
   userId: string;
@@ -1463,11 +2019,36 @@ export type UnreadCount = {
 };
 export const {
   useGetHealthQuery,
+  useRequestPasswordResetMutation,
+  useResetPasswordMutation,
   useSignUpMutation,
   useSignInMutation,
+  usePreviewInviteMutation,
+  useAcceptInviteMutation,
   useDescribeLiveSocketQuery,
+  useChangePasswordMutation,
   useSignOutMutation,
+  useSignOutEverywhereMutation,
   useGetAccountQuery,
+  useUpdateAccountMutation,
+  useCreateInviteMutation,
+  useCreateBulkInvitesMutation,
+  useListInvitesQuery,
+  useResendInviteMutation,
+  useCreateInviteLinkMutation,
+  useRevokeInviteMutation,
+  usePreviewDeactivationQuery,
+  useDeactivateMemberMutation,
+  useReactivateMemberMutation,
+  usePreviewAccountClosureQuery,
+  useCloseAccountMutation,
+  useListTeamQuery,
+  useGetTeamMemberQuery,
+  useSetVerifiedSkillsMutation,
+  useSetAdminFlagMutation,
+  useListColleaguesQuery,
+  useSetOrganisationSkillsMutation,
+  useUpdateOrganisationMutation,
   useGetProviderProfileQuery,
   useSaveProviderProfileMutation,
   useListTimeOffQuery,

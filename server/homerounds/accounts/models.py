@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from homerounds.database import Base
@@ -54,3 +54,41 @@ class UserSession(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     created_at: Mapped[datetime]
     last_used_at: Mapped[datetime]
+
+
+class Invite(Base):
+    __tablename__ = "invites"
+    __table_args__ = (
+        Index(None, "org_id", "email", unique=True, postgresql_where=text("used_at IS NULL")),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("organisations.id"))
+    email: Mapped[str]
+    # Null when the invitee chooses.
+    role: Mapped[Role | None]
+    is_admin: Mapped[bool]
+    created_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
+    used_at: Mapped[datetime | None]
+
+
+class InviteToken(Base):
+    """One link to an invite. Only hashes are stored, so each resend or share adds a token."""
+
+    __tablename__ = "invite_tokens"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    invite_id: Mapped[UUID] = mapped_column(
+        ForeignKey("invites.id", ondelete="CASCADE"), index=True
+    )
+    issued_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    expires_at: Mapped[datetime]
+
+
+class PasswordResetToken(Base):
+    __tablename__ = "password_reset_tokens"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    expires_at: Mapped[datetime]

@@ -6,6 +6,7 @@ from zoneinfo import available_timezones
 import phonenumbers
 from pydantic import AfterValidator, Field
 
+from homerounds.accounts.link_tokens import LinkToken
 from homerounds.accounts.models import Role
 from homerounds.schemas import NO_NUL_PATTERN, ApiModel, Email, Name, limit_text
 
@@ -40,6 +41,49 @@ class SignUpInput(ApiModel):
 class SignInInput(ApiModel):
     email: Email
     password: Password
+
+
+class AccountInput(ApiModel):
+    """Omitted fields keep their values. An empty `phone` removes the number."""
+
+    display_name: Name | None = None
+    phone: Annotated[str, limit_text(40)] | None = None
+    push_enabled: bool | None = None
+    email_enabled: bool | None = None
+
+
+class InviteLookupInput(ApiModel):
+    invite_token: LinkToken
+
+
+class AcceptInviteInput(InviteLookupInput):
+    password: NewPassword
+    display_name: Name
+    role: Role | None = None
+
+
+class ForgotPasswordInput(ApiModel):
+    email: Email
+
+
+class ResetPasswordInput(ApiModel):
+    reset_token: LinkToken
+    new_password: NewPassword
+
+
+class ChangePasswordInput(ApiModel):
+    current_password: Password
+    new_password: NewPassword
+
+
+class InvitePreview(ApiModel):
+    """`role` is null when the invitee chooses it."""
+
+    organisation_name: str
+    email: str
+    role: Role | None
+    is_admin: bool
+    expires_at: datetime
 
 
 class UserOutput(ApiModel):

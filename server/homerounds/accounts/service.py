@@ -5,12 +5,13 @@ from sqlalchemy import exists, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from homerounds.accounts.events import publish_member_change
 from homerounds.accounts.models import Organisation, Role, User
-from homerounds.accounts.passwords import hash_password, verify_password
-from homerounds.accounts.schemas import Account, SignedInAccount, SignInInput, SignUpInput
-from homerounds.accounts.sessions import AccountDisabledError, start_session
-from homerounds.database import Database
-from homerounds.errors import ConflictError, UnauthenticatedError
+from homerounds.accounts.passwords import hash_password
+from homerounds.accounts.schemas import Account, AccountInput, SignedInAccount, SignUpInput
+from homerounds.accounts.sessions import Caller, start_session
+from homerounds.errors import ConflictError, InvalidFieldError
+from homerounds.phones import normalise_phone
 from homerounds.providers.models import ProviderProfile
 from homerounds.settings import Settings
 
@@ -51,18 +52,23 @@ async def add_user(session: AsyncSession, user: User) -> None:
         ) from error
 
 
-async def verify_credentials(database: Database, *, body: SignInInput) -> User:
-    # The connection returns to the pool before the slow hash.
-    async with database.open_read_session() as session:
-        user = await session.scalar(select(User).where(User.email == body.email))
-    is_correct = await verify_password(body.password, user.password_hash if user else None)
-    if user is None or not is_correct:
-        raise UnauthenticatedError(
-            "That e-mail address or password isn't right.", code="invalid_credentials"
-        )
-    if not user.active:
-        raise AccountDisabledError
-    return user
+async def lock_user(session: AsyncSession, *, user_id: UUID) -> User:
+    return await session.get_one(
+        User, user_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
+async def update_account(session: AsyncSession, *, caller: Caller, body: AccountInput) -> None:
+    user = await lock_user(session, user_id=caller.id)
+    if body.phone:
+        user.phone = normalise_phone(body.phone, region=caller.phone_region, field="phone")
+    elif "phone" in body.model_fields_set:
+        if user.role is Role.PROVIDER and user.phone:
+            raise InvalidFieldError("phone", "Case managers need a number to reach you on.")
+        user.phone = None
+    for field, value in body.model_dump(exclude={"phone"}, exclude_none=True).items():
+        setattr(user, field, value)
+    await publish_member_change(session, org_id=caller.org_id, user_id=caller.id)
 
 
 async def get_account(session: AsyncSession, *, user_id: UUID) -> Account:

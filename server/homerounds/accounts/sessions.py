@@ -75,6 +75,17 @@ async def end_session(session: AsyncSession, *, caller: Caller) -> None:
     await publish_event(session, user_ids=[caller.id], event_type=EventType.SESSIONS_ENDED)
 
 
+async def end_user_sessions(
+    session: AsyncSession, *, user_id: UUID, except_session_id: UUID | None = None
+) -> None:
+    await session.execute(
+        delete(UserSession).where(
+            UserSession.user_id == user_id, UserSession.id != except_session_id
+        )
+    )
+    await publish_event(session, user_ids=[user_id], event_type=EventType.SESSIONS_ENDED)
+
+
 def encode_token(session_id: UUID, settings: Settings) -> str:
     return jwt.encode(
         {"sid": str(session_id)}, settings.jwt_secret.get_secret_value(), JWT_ALGORITHM

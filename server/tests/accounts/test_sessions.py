@@ -3,6 +3,7 @@ from datetime import timedelta
 from sqlalchemy import update
 
 from homerounds.accounts.models import User
+from tests.accounts.helpers import sign_in
 from tests.factories import PASSWORD
 
 
@@ -58,3 +59,20 @@ async def test_deactivated_user_gets_account_disabled(factory, manager):
     response = await manager.client.get("/me")
 
     assert (response.status_code, response.json()["message"]) == (401, "Account disabled")
+
+
+async def test_sign_out_keeps_other_devices_signed_in(client, factory, manager):
+    other_device = factory.create_client((await sign_in(client, manager.email)).json()["token"])
+
+    await manager.client.post("/auth/logout")
+
+    assert (await other_device.get("/me")).status_code == 200
+
+
+async def test_sign_out_everywhere_revokes_only_the_callers_tokens(client, factory, manager, nurse):
+    other_device = factory.create_client((await sign_in(client, manager.email)).json()["token"])
+
+    await manager.client.post("/auth/logout-all")
+
+    devices = [manager.client, other_device, nurse.client]
+    assert [(await device.get("/me")).status_code for device in devices] == [401, 401, 200]

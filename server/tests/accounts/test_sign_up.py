@@ -1,13 +1,6 @@
 import pytest
 
-SIGN_UP_BODY = {
-    "email": "dana@lakeside.example",
-    "password": "correct horse battery",
-    "displayName": "Dana Kessler",
-    "organisationName": "Lakeside Home Health",
-    "timezone": "America/New_York",
-    "phoneRegion": "US",
-}
+from tests.accounts.helpers import SIGN_UP_BODY, accept_invite, create_invite, get_refusal
 
 
 async def test_sign_up_creates_an_admin_case_manager(client):
@@ -50,3 +43,18 @@ async def test_sign_up_names_the_invalid_field(client, field, value, expected_me
 
     assert response.status_code == 422
     assert response.json()["fieldErrors"] == {field: expected_message}
+
+
+async def test_sign_up_returns_403_when_disabled(client, settings):
+    settings.sign_up_enabled = False
+
+    response = await client.post("/auth/signup", json=SIGN_UP_BODY)
+
+    assert get_refusal(response) == (403, "sign_up_closed")
+
+
+async def test_invite_works_when_sign_up_is_disabled(client, settings, admin):
+    settings.sign_up_enabled = False
+    invite = await create_invite(admin)
+
+    assert (await accept_invite(client, invite["inviteToken"])).status_code == 201

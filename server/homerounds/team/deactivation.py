@@ -1,0 +1,132 @@
+"""Callers of the writing functions hold the organisation's lock."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from homerounds.accounts.events import publish_member_change, publish_team_change
+from homerounds.accounts.models import Role, User
+from homerounds.accounts.password_changes import delete_reset_tokens
+from homerounds.accounts.sessions import AccountDisabledError, Caller, end_user_sessions
+from homerounds.errors import InvalidFieldError
+from homerounds.live.events import EventType, publish_event
+from homerounds.providers.models import ProviderProfile
+from homerounds.records.models import RecordRequest
+from homerounds.records.queries import IS_PENDING
+from homerounds.records.service import decline_pending_records
+from homerounds.team.invites import build_issued_by_criterion, expire_issued_invites
+from homerounds.team.permissions import check_is_not_last_admin, is_last_admin
+from homerounds.team.schemas import DeactivationPreview
+from homerounds.team.skills import IS_UNFINISHED
+from homerounds.visits.models import Status, VisitRequest
+from homerounds.visits.reassignment import release_provider_visits, transfer_requests
+
+
+async def count_rows(session: AsyncSession, *criteria: ColumnElement[bool]) -> int:
+    return (await session.execute(select(func.count()).where(*criteria))).scalar_one()
+
+
+async def preview_deactivation(
+    session: AsyncSession, *, member: User, now: datetime
+) -> DeactivationPreview:
+    is_owner = VisitRequest.owner_id == member.id
+    is_assigned = VisitRequest.assigned_provider_id == member.id
+    request_count = await count_rows(session, is_owner, IS_UNFINISHED)
+    record_count = await count_rows(
+        session,
+        RecordRequest.org_id == member.org_id,
+        IS_PENDING,
+        RecordRequest.visit_request_id == VisitRequest.id,
+        is_owner | (RecordRequest.provider_id == member.id),
+    )
+    return DeactivationPreview(
+        is_last_admin=await is_last_admin(session, member=member),
+        requires_successor=member.role is Role.CASE_MANAGER and request_count + record_count > 0,
+        unfinished_request_count=request_count,
+        released_visit_count=await count_rows(
+            session, is_assigned, VisitRequest.status.in_([Status.ACCEPTED, Status.EN_ROUTE])
+        ),
+        checked_in_visit_count=await count_rows(
+            session, is_assigned, VisitRequest.status == Status.CHECKED_IN
+        ),
+        pending_record_count=record_count,
+        pending_invite_count=await count_rows(session, build_issued_by_criterion(member, now)),
+    )
+
+
+async def deactivate_member(
+    session: AsyncSession, *, member: User, successor_id: UUID | None, actor: Caller, now: datetime
+) -> None:
+    """Keep the session rows, so that each device is told "Account disabled" on its next call."""
+    if not member.active:
+        return
+    await check_is_not_last_admin(session, member=member)
+    if member.role is Role.PROVIDER:
+        # An accept takes the same lock, so none lands between the release and the commit.
+        await session.get(ProviderProfile, member.id, with_for_update={"key_share": True})
+        member.active = False
+        await release_provider_visits(session, provider_id=member.id, actor=actor, now=now)
+        await decline_pending_records(session, provider_id=member.id, now=now)
+    else:
+        await transfer_to_successor(
+            session, member=member, successor_id=successor_id, actor=actor, now=now
+        )
+        member.active = False
+        await expire_issued_invites(session, admin=member, now=now)
+    await delete_reset_tokens(session, user_id=member.id)
+    await publish_event(session, user_ids=[member.id], event_type=EventType.SESSIONS_ENDED)
+    await publish_team_change(session, org_id=member.org_id)
+
+
+async def transfer_to_successor(
+    session: AsyncSession, *, member: User, successor_id: UUID | None, actor: Caller, now: datetime
+) -> None:
+    if successor_id is None:
+        if (await preview_deactivation(session, member=member, now=now)).requires_successor:
+            raise InvalidFieldError("successorId", "Choose who takes over the requests.")
+        return
+    if not await count_rows(
+        session,
+        User.id == successor_id,
+        User.id != member.id,
+        User.org_id == member.org_id,
+        User.role == Role.CASE_MANAGER,
+        User.active.is_(True),
+    ):
+        raise InvalidFieldError("successorId", "Choose another active case manager.")
+    await transfer_requests(
+        session, from_user_id=member.id, to_user_id=successor_id, actor=actor, now=now
+    )
+    # Finished requests move too: only the owner can read their records or book them again.
+    await session.execute(
+        update(VisitRequest)
+        .where(VisitRequest.owner_id == member.id)
+        .values(owner_id=successor_id)
+        .execution_options(synchronize_session=False)
+    )
+    await publish_event(session, user_ids=[successor_id], event_type=EventType.RECORD_CHANGED)
+
+
+async def reactivate_member(session: AsyncSession, *, member: User) -> None:
+    if member.active:
+        return
+    member.active = True
+    await end_user_sessions(session, user_id=member.id)
+    await publish_member_change(session, org_id=member.org_id, user_id=member.id)
+
+
+async def close_account(
+    session: AsyncSession, *, caller: Caller, successor_id: UUID | None, now: datetime
+) -> None:
+    """Keep the name, which past visits show, and erase the contact details."""
+    member = await session.get_one(User, caller.id)
+    if not member.active:
+        raise AccountDisabledError
+    await deactivate_member(
+        session, member=member, successor_id=successor_id, actor=caller, now=now
+    )
+    member.email = None
+    member.phone = None
+    await end_user_sessions(session, user_id=member.id)
