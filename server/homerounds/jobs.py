@@ -12,6 +12,7 @@ from homerounds.context import AppContext
 from homerounds.mail.outbox import send_queued_emails
 from homerounds.notifications.alerts import send_due_alerts
 from homerounds.notifications.emails import email_unread_notifications
+from homerounds.visits.expiry import expire_open_requests
 
 logger = logging.getLogger(__name__)
 
@@ -19,6 +20,7 @@ Job = Callable[[AppContext], Awaitable[None]]
 
 # In dependency order: each job may create work for the later ones.
 INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
+    expire_open_requests: 5,
     send_due_alerts: 10,
     email_unread_notifications: 10,
     send_queued_emails: 2,

@@ -6,9 +6,9 @@ from sqlalchemy import all_, and_, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from homerounds.context import AppContext
-from homerounds.live.events import EventType, publish_event
 from homerounds.notifications.delivery import notify_users
 from homerounds.notifications.models import NotificationKind
+from homerounds.visits.broadcasts import publish_changes
 from homerounds.visits.models import UNFINISHED_STATUSES, Status, VisitRequest, has_status
 from homerounds.visits.timeliness import NOW, TIMELINESS, Timeliness, inline_enum
 
@@ -61,9 +61,4 @@ async def send_alert(
 ) -> None:
     request.sent_alerts = [*request.sent_alerts, kind.value]
     await notify_users(session, user_ids=[request.owner_id], kind=kind, request=request, now=now)
-    await publish_event(
-        session,
-        user_ids=[request.owner_id],
-        event_type=EventType.REQUEST_CHANGED,
-        subject_id=request.id,
-    )
+    await publish_changes(session, requests=[request])
