@@ -10,6 +10,7 @@ export const addTagTypes = [
   "places",
   "records",
   "notifications",
+  "reports",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -383,6 +384,23 @@ const injectedRtkApi = api
         }),
         providesTags: ["matching"],
       }),
+      listCandidates: build.query<
+        ListCandidatesApiResponse,
+        ListCandidatesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.requestId))}/candidates`,
+        }),
+        providesTags: ["matching"],
+      }),
+      askProvider: build.mutation<AskProviderApiResponse, AskProviderApiArg>({
+        query: (queryArg) => ({
+          url: `/requests/${encodeURIComponent(String(queryArg.requestId))}/ask`,
+          method: "POST",
+          body: queryArg.directOfferInput,
+        }),
+        invalidatesTags: ["matching"],
+      }),
       createRequest: build.mutation<
         CreateRequestApiResponse,
         CreateRequestApiArg
@@ -739,6 +757,24 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["notifications"],
       }),
+      getReport: build.query<GetReportApiResponse, GetReportApiArg>({
+        query: (queryArg) => ({
+          url: `/reports`,
+          params: {
+            days: queryArg.days,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      exportReport: build.query<ExportReportApiResponse, ExportReportApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/export`,
+          params: {
+            days: queryArg.days,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -922,6 +958,16 @@ export type PreviewMatchesApiResponse =
   /** status 200 Successful Response */ MatchPreview;
 export type PreviewMatchesApiArg = {
   matchPreviewInput: MatchPreviewInput;
+};
+export type ListCandidatesApiResponse =
+  /** status 200 Successful Response */ RequestCandidates;
+export type ListCandidatesApiArg = {
+  requestId: string;
+};
+export type AskProviderApiResponse = unknown;
+export type AskProviderApiArg = {
+  requestId: string;
+  directOfferInput: DirectOfferInput;
 };
 export type CreateRequestApiResponse =
   /** status 201 Successful Response */ VisitDetail;
@@ -1117,6 +1163,15 @@ export type MarkAllNotificationsReadApiArg = void;
 export type MarkNotificationReadApiResponse = unknown;
 export type MarkNotificationReadApiArg = {
   notificationId: string;
+};
+export type GetReportApiResponse = /** status 200 Successful Response */ Report;
+export type GetReportApiArg = {
+  days: ReportDays;
+};
+export type ExportReportApiResponse =
+  /** status 200 Successful Response */ string;
+export type ExportReportApiArg = {
+  days: ReportDays;
 };
 export type Health = {
   status: "ok";
@@ -1553,11 +1608,45 @@ export type MatchPreview = {
 };
 export type MatchPreviewInput = {
   providerType: ProviderType;
-  requiredSkills: string[];
+  requiredSkills?: string[];
   lat: number;
   lng: number;
   windowStart: string;
   durationMin: number;
+};
+export type MatchingProvider = {
+  id: string;
+  displayName: string;
+  phone: string | null;
+  providerType: ProviderType;
+  otherTypeLabel: string | null;
+  distanceKm: number;
+  hasVisitedPatient: boolean;
+  isAsked: boolean;
+};
+export type Criterion =
+  | "provider_type"
+  | "skills"
+  | "distance"
+  | "availability"
+  | "time_off"
+  | "overlap";
+export type UnmatchedProvider = {
+  id: string;
+  displayName: string;
+  phone: string | null;
+  providerType: ProviderType;
+  otherTypeLabel: string | null;
+  distanceKm: number;
+  hasVisitedPatient: boolean;
+  failedCriterion: Criterion;
+};
+export type RequestCandidates = {
+  matchingProviders: MatchingProvider[];
+  unmatchedProviders: UnmatchedProvider[];
+};
+export type DirectOfferInput = {
+  providerId: string;
 };
 export type Timeliness = "on_time" | "at_risk" | "late" | "unfilled";
 export type MissedReasonCode =
@@ -2017,6 +2106,42 @@ export type NotificationPage = {
 export type UnreadCount = {
   unreadCount: number;
 };
+export type DailyPunctuality = {
+  date: string;
+  onTimeCount: number;
+  lateCount: number;
+};
+export type ProviderPunctuality = {
+  providerId: string;
+  displayName: string;
+  onTimeCount: number;
+  lateCount: number;
+  onTimeRate: number;
+};
+export type Report = {
+  startDate: string;
+  endDate: string;
+  /** Completed visits that were on time. */
+  onTimeCount: number;
+  /** Late visits, whether completed or still unfinished. */
+  lateCount: number;
+  onTimeRate: number | null;
+  /** For as many days before `startDate`. */
+  previousOnTimeRate: number | null;
+  /** Requests whose window has started and that a provider took, missed included. */
+  filledCount: number;
+  /** Requests that expired with no provider. */
+  unfilledCount: number;
+  fillRate: number | null;
+  /** From creation to acceptance. */
+  medianAcceptMinutes: number | null;
+  missedCount: number;
+  /** Every day of the period, earliest first. */
+  daily: DailyPunctuality[];
+  /** Lowest on-time rate first. */
+  providers: ProviderPunctuality[];
+};
+export type ReportDays = 7 | 30 | 90;
 export const {
   useGetHealthQuery,
   useRequestPasswordResetMutation,
@@ -2058,6 +2183,8 @@ export const {
   useGetOpenRequestQuery,
   useGetMatchHintsQuery,
   usePreviewMatchesQuery,
+  useListCandidatesQuery,
+  useAskProviderMutation,
   useCreateRequestMutation,
   useListRequestsQuery,
   useCreateSeriesMutation,
@@ -2094,4 +2221,6 @@ export const {
   useGetUnreadCountQuery,
   useMarkAllNotificationsReadMutation,
   useMarkNotificationReadMutation,
+  useGetReportQuery,
+  useExportReportQuery,
 } = injectedRtkApi;

@@ -7,6 +7,7 @@ from sqlalchemy import bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from homerounds.accounts.models import User
+from homerounds.accounts.sessions import Caller
 from homerounds.errors import ConflictError
 from homerounds.live.events import EventType, publish_event
 from homerounds.matching.criteria import (
@@ -23,6 +24,7 @@ from homerounds.matching.travel import build_rounded_distance_km
 from homerounds.notifications.delivery import notify_users
 from homerounds.notifications.models import NotificationKind
 from homerounds.providers.models import ProviderProfile
+from homerounds.visits.access import RequestNotFoundError, check_owner, check_visible, lock_request
 from homerounds.visits.models import Status, VisitRequest, has_status
 
 MAX_UNMATCHED_COUNT = 10
@@ -77,7 +79,17 @@ async def find_previous_provider_ids(
     )
 
 
-async def list_candidates(session: AsyncSession, *, request: VisitRequest) -> RequestCandidates:
+async def list_candidates(
+    session: AsyncSession, *, caller: Caller, request_id: UUID
+) -> RequestCandidates:
+    request = await session.scalar(
+        select(VisitRequest).where(
+            VisitRequest.org_id == caller.org_id, VisitRequest.id == request_id
+        )
+    )
+    if request is None:
+        raise RequestNotFoundError
+    check_visible(request, caller)
     previous_provider_ids = await find_previous_provider_ids(session, request=request)
     matching_rows = await session.execute(MATCHING_STATEMENT, {"request_id": request.id})
     unmatched_rows = await session.execute(UNMATCHED_STATEMENT, {"request_id": request.id})
@@ -94,10 +106,12 @@ async def list_candidates(session: AsyncSession, *, request: VisitRequest) -> Re
 
 
 async def ask_provider(
-    session: AsyncSession, *, request: VisitRequest, provider_id: UUID, now: datetime
+    session: AsyncSession, *, caller: Caller, request_id: UUID, provider_id: UUID, now: datetime
 ) -> None:
-    """Mark the locked `request` as asked of `provider_id`. A repeat writes nothing."""
-    if request.status is not Status.OPEN or request.window_start < now:
+    """Notify `provider_id` and mark their row. A repeat writes nothing."""
+    request = await lock_request(session, caller=caller, request_id=request_id)
+    check_owner(request, caller)
+    if request.status is not Status.OPEN or request.window_start <= now:
         raise ConflictError("This request is no longer open.", code="not_open")
     if await find_failed_criteria(session, request_id=request.id, provider_id=provider_id):
         raise ConflictError("This provider no longer matches the request.", code="not_matching")

@@ -22,7 +22,7 @@ from homerounds.visits.models import Status, Urgency, VisitRequest, has_status
 IS_OPEN_TO_PROVIDER = and_(
     ProviderProfile.user_id == bindparam("provider_id"),
     has_status(Status.OPEN),
-    VisitRequest.window_start >= bindparam("now"),
+    VisitRequest.window_start > bindparam("now"),
 )
 IS_ROUTINE = VisitRequest.urgency == Urgency.ROUTINE
 IS_DIRECT_OFFER = exists().where(

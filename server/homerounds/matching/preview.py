@@ -24,11 +24,12 @@ from homerounds.matching.schemas import (
 )
 from homerounds.providers.service import resolve_skills
 from homerounds.visits.models import VisitRequest
+from homerounds.visits.windows import MIN_LEAD_TIME
 
 MAX_SUGGESTION_COUNT = 3
 MIN_SUGGESTION_SPACING = timedelta(hours=1)
-# The 15-minute lead time of a request, plus time to finish the form.
-MIN_SUGGESTION_LEAD_TIME = timedelta(minutes=20)
+# Leaves time to finish the form.
+MIN_SUGGESTION_LEAD_TIME = MIN_LEAD_TIME + timedelta(minutes=5)
 SEARCH_STEP_MINUTES = 30
 SEARCH_RANGE_MINUTES = 12 * 60
 SEARCH_RANGE_DAYS = 6

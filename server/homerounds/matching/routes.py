@@ -1,14 +1,16 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, status
 
 from homerounds.accounts.dependencies import CurrentCaseManager, CurrentProvider
-from homerounds.dependencies import Now, ReadSession
-from homerounds.matching import hints, open_requests, preview
+from homerounds.dependencies import Now, ReadSession, Transaction
+from homerounds.matching import candidates, hints, open_requests, preview
 from homerounds.matching.schemas import (
+    DirectOfferInput,
     MatchHints,
     MatchPreview,
     MatchPreviewInput,
     OpenRequestDetail,
     OpenRequestPage,
+    RequestCandidates,
 )
 from homerounds.pagination import Cursor
 from homerounds.parameters import RequestId
@@ -48,3 +50,25 @@ async def preview_matches(
 ) -> MatchPreview:
     """Writes nothing. Fields that matching does not read are ignored."""
     return await preview.preview_matches(session, caller=caller, body=body, now=now)
+
+
+@router.get("/requests/{requestId}/candidates")
+async def list_candidates(
+    request_id: RequestId, caller: CurrentCaseManager, session: ReadSession
+) -> RequestCandidates:
+    """Every matching provider, nearest first, and the ten closest who do not match."""
+    return await candidates.list_candidates(session, caller=caller, request_id=request_id)
+
+
+@router.post("/requests/{requestId}/ask", status_code=status.HTTP_204_NO_CONTENT)
+async def ask_provider(
+    request_id: RequestId,
+    body: DirectOfferInput,
+    caller: CurrentCaseManager,
+    session: Transaction,
+    now: Now,
+) -> None:
+    """Acceptance stays first-come. 403 `not_owner`; 409 `not_open` or `not_matching`."""
+    await candidates.ask_provider(
+        session, caller=caller, request_id=request_id, provider_id=body.provider_id, now=now
+    )

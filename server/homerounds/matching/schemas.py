@@ -1,14 +1,13 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
 from homerounds.matching.criteria import Criterion
 from homerounds.providers.models import ProviderType
-from homerounds.providers.schemas import MAX_SKILL_COUNT
-from homerounds.schemas import ApiModel, Latitude, Longitude, Name, Page, Timestamp
+from homerounds.schemas import ApiModel, Latitude, Longitude, Page, Timestamp
+from homerounds.visits.inputs import DurationMin, RequiredSkills
 from homerounds.visits.models import Urgency
 
 
@@ -78,11 +77,11 @@ class MatchHints(ApiModel):
 
 class MatchPreviewInput(ApiModel):
     provider_type: ProviderType
-    required_skills: Annotated[list[Name], Field(max_length=MAX_SKILL_COUNT)]
+    required_skills: RequiredSkills = Field(default_factory=list)
     lat: Latitude
     lng: Longitude
     window_start: Timestamp
-    duration_min: Annotated[int, Field(ge=15, le=480)]
+    duration_min: DurationMin
 
 
 class ExclusionCounts(ApiModel):

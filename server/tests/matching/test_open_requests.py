@@ -69,7 +69,7 @@ async def test_distance_is_rounded_to_half_a_kilometre(
         {"lat": get_latitude_at(20)},
         {"status": Status.CANCELLED},
         {"status": Status.EXPIRED},
-        {"window_start": START_TIME - timedelta(seconds=1)},
+        {"window_start": START_TIME},
     ],
 )
 async def test_unavailable_request_is_neither_listed_nor_readable(
