@@ -8,6 +8,7 @@ from contextlib import asynccontextmanager, suppress
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import exc as database_errors
 
+from homerounds.accounts.cleanup import delete_expired_credentials
 from homerounds.context import AppContext
 from homerounds.mail.outbox import send_queued_emails
 from homerounds.notifications.alerts import send_due_alerts
@@ -24,6 +25,7 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
     send_due_alerts: 10,
     email_unread_notifications: 10,
     send_queued_emails: 2,
+    delete_expired_credentials: 600,
 }
 SHUTDOWN_TIMEOUT_SECONDS = 5
 

@@ -54,6 +54,9 @@ PLURAL_TEXT_BY_KIND = {
     Kind.REQUEST_CANCELLED: NotificationText("Visits cancelled", "You don't need to go."),
     Kind.REQUEST_ACCEPTED: NotificationText("Requests accepted", "A provider is booked."),
     Kind.REQUEST_TRANSFERRED: NotificationText("Requests transferred", "You now manage them."),
+    Kind.REQUEST_EXPIRED: NotificationText(
+        "Requests expired", "They had no provider. Reopen them with new windows."
+    ),
 }
 
 
