@@ -5,8 +5,8 @@ import type {
   ProviderProfileInput,
   SignedInAccount,
   SignUpInput,
-  VisitRequestDetail,
-  VisitRequestInput,
+  VisitDetail,
+  RequestInput,
 } from '../../src/api/generated';
 import { type ApiClient, createApiClient } from './apiClient';
 import { getMondayTime, TIMEZONE } from './time';
@@ -119,8 +119,8 @@ export async function createProvider(
 /** By default a 45-minute wound-care visit 5 km away, on Monday between 10:00 and 11:00. */
 export function createVisitRequest(
   manager: TestUser,
-  overrides: Partial<VisitRequestInput> = {},
-): Promise<VisitRequestDetail> {
+  overrides: Partial<RequestInput> = {},
+): Promise<VisitDetail> {
   return manager.api.post('/requests', {
     patientName: 'June Whitaker',
     patientPhone: '+12025550142',
