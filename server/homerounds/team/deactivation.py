@@ -12,15 +12,14 @@ from homerounds.accounts.password_changes import delete_reset_tokens
 from homerounds.accounts.sessions import AccountDisabledError, Caller, end_user_sessions
 from homerounds.errors import InvalidFieldError
 from homerounds.live.events import EventType, publish_event
-from homerounds.providers.models import ProviderProfile
 from homerounds.records.models import RecordRequest
 from homerounds.records.queries import IS_PENDING
 from homerounds.records.service import decline_pending_records
 from homerounds.team.invites import build_issued_by_criterion, expire_issued_invites
 from homerounds.team.permissions import check_is_not_last_admin, is_last_admin
 from homerounds.team.schemas import DeactivationPreview
-from homerounds.team.skills import IS_UNFINISHED
-from homerounds.visits.models import Status, VisitRequest
+from homerounds.visits.acceptance import lock_provider
+from homerounds.visits.models import UNFINISHED_STATUSES, Status, VisitRequest, has_status
 from homerounds.visits.reassignment import release_provider_visits, transfer_requests
 
 
@@ -33,7 +32,7 @@ async def preview_deactivation(
 ) -> DeactivationPreview:
     is_owner = VisitRequest.owner_id == member.id
     is_assigned = VisitRequest.assigned_provider_id == member.id
-    request_count = await count_rows(session, is_owner, IS_UNFINISHED)
+    request_count = await count_rows(session, is_owner, has_status(*UNFINISHED_STATUSES))
     record_count = await count_rows(
         session,
         RecordRequest.org_id == member.org_id,
@@ -46,10 +45,10 @@ async def preview_deactivation(
         requires_successor=member.role is Role.CASE_MANAGER and request_count + record_count > 0,
         unfinished_request_count=request_count,
         released_visit_count=await count_rows(
-            session, is_assigned, VisitRequest.status.in_([Status.ACCEPTED, Status.EN_ROUTE])
+            session, is_assigned, has_status(Status.ACCEPTED, Status.EN_ROUTE)
         ),
         checked_in_visit_count=await count_rows(
-            session, is_assigned, VisitRequest.status == Status.CHECKED_IN
+            session, is_assigned, has_status(Status.CHECKED_IN)
         ),
         pending_record_count=record_count,
         pending_invite_count=await count_rows(session, build_issued_by_criterion(member, now)),
@@ -65,7 +64,7 @@ async def deactivate_member(
     await check_is_not_last_admin(session, member=member)
     if member.role is Role.PROVIDER:
         # An accept takes the same lock, so none lands between the release and the commit.
-        await session.get(ProviderProfile, member.id, with_for_update={"key_share": True})
+        await lock_provider(session, provider_id=member.id)
         member.active = False
         await release_provider_visits(session, provider_id=member.id, actor=actor, now=now)
         await decline_pending_records(session, provider_id=member.id, now=now)

@@ -6,13 +6,14 @@ from homerounds.dependencies import Context, Now, ReadSession, Transaction
 from homerounds.parameters import UserId
 from homerounds.team import deactivation
 from homerounds.team.directory import get_member, get_member_detail
-from homerounds.team.locks import lock_organisation, lock_organisation_as_admin
+from homerounds.team.locks import lock_organisation_as_admin
 from homerounds.team.schemas import (
     CloseAccountInput,
     DeactivationInput,
     DeactivationPreview,
     TeamMemberDetail,
 )
+from homerounds.visits.access import lock_organisation
 
 router = APIRouter()
 
@@ -68,7 +69,7 @@ async def close_account(
 ) -> None:
     """Deactivates the caller for good and frees their address. Also 422 on `password`."""
     await verify_own_password(context, caller=caller, password=body.password, field="password")
-    await lock_organisation(session, org_id=caller.org_id)
+    await lock_organisation(session, caller=caller)
     await deactivation.close_account(
         session, caller=caller, successor_id=body.successor_id, now=now
     )

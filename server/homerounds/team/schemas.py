@@ -3,14 +3,18 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import BeforeValidator, Field
 
 from homerounds.accounts.models import Role
 from homerounds.accounts.schemas import Password
 from homerounds.providers.models import ProviderType
 from homerounds.providers.schemas import AvailabilitySlot
-from homerounds.schemas import ApiModel, Page
-from homerounds.team.skill_names import MAX_SKILL_COUNT, SkillName, SkillNames
+from homerounds.schemas import ApiModel, Page, collapse_whitespace, limit_text
+
+MAX_SKILL_COUNT = 100
+
+SkillName = Annotated[str, limit_text(60, min_length=1), BeforeValidator(collapse_whitespace)]
+SkillNames = Annotated[list[SkillName], Field(max_length=MAX_SKILL_COUNT)]
 
 
 class TeamSection(StrEnum):

@@ -10,9 +10,7 @@ from homerounds.accounts.models import Organisation, User
 from homerounds.errors import ConflictError, InvalidFieldError
 from homerounds.providers.models import ProviderProfile
 from homerounds.team.schemas import SkillListInput
-from homerounds.visits.models import UNFINISHED_STATUSES, VisitRequest
-
-IS_UNFINISHED = VisitRequest.status.in_(UNFINISHED_STATUSES)
+from homerounds.visits.models import UNFINISHED_STATUSES, VisitRequest, has_status
 
 
 def index_skills(skills: Collection[str]) -> dict[str, str]:
@@ -118,7 +116,7 @@ async def check_skill_is_unused(session: AsyncSession, *, org_id: UUID, skill: s
     request_number = await session.scalar(
         select(func.min(VisitRequest.number)).where(
             VisitRequest.org_id == org_id,
-            IS_UNFINISHED,
+            has_status(*UNFINISHED_STATUSES),
             VisitRequest.required_skills.contains([skill]),
         )
     )
