@@ -2,6 +2,7 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import account from './en/account.json';
+import address from './en/address.json';
 import admin from './en/admin.json';
 import auth from './en/auth.json';
 import common from './en/common.json';
@@ -15,6 +16,7 @@ import shell from './en/shell.json';
 
 export const englishResources = {
   account,
+  address,
   admin,
   auth,
   common,
