@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type {
   AvailabilitySlot,
+  CreatedInvite,
   ProviderProfileInput,
   SignedInAccount,
   SignUpInput,
@@ -78,7 +79,7 @@ export async function createMember(
   role: 'case_manager' | 'provider',
   { displayName = 'Owen Fitzgerald', isAdmin = false }: InviteOptions = {},
 ): Promise<TestUser> {
-  const { inviteToken } = await admin.api.post<{ inviteToken: string }>('/auth/invite', {
+  const { inviteToken } = await admin.api.post<CreatedInvite>('/auth/invite', {
     email: createEmail(),
     role,
     isAdmin,

@@ -9,7 +9,8 @@ import psycopg
 from psycopg import sql
 from sqlalchemy import make_url
 
-DEFAULT_DATABASE_URL = "postgresql://localhost/homerounds_dev"
+# The Unix socket, because a stock PostgreSQL asks for a password over TCP.
+DEFAULT_DATABASE_URL = "postgresql:///homerounds_dev"
 
 
 def get_database_url() -> str:

@@ -15,6 +15,8 @@ def build_settings(*, database_url: str, smtp_url: str, public_url: str) -> Sett
             "smtp_url": smtp_url,
             "email_from": "HomeRounds <no-reply@homerounds.example>",
             "public_url": public_url,
+            # End-to-end tests sign up from one address while the clock stands still.
+            "max_sign_ups_per_hour": 100_000,
         }
     )
 

@@ -11,12 +11,14 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.demo.agency import TIMEZONE
 from dev.demo.ids import build_demo_id
 from dev.demo.people import PROVIDERS
 from dev.demo.scenarios import build_scenarios
 from dev.demo.visits import DemoVisit, add_status_events, allocate_number, build_request
 from homerounds.accounts.models import Organisation, User
 from homerounds.notifications.models import Notification, NotificationKind
+from homerounds.notifications.wording import build_notification_text
 from homerounds.visits.models import ACTIVE_STATUSES, Status, StatusEvent, VisitRequest
 
 
@@ -90,12 +92,15 @@ def add_notification(session: AsyncSession, visit: DemoVisit, request: VisitRequ
         user_id, kind = visit.owner.id, NotificationKind.REQUEST_ACCEPTED
     else:
         return
+    text = build_notification_text(kind=kind, request=request, visit_count=1, timezone=TIMEZONE)
     session.add(
         Notification(
             user_id=user_id,
             kind=kind,
             request_id=request.id,
             visit_count=1,
+            title=text.title,
+            body=text.body,
             created_at=request.updated_at,
         )
     )

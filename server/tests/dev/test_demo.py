@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import func, select
 
+from dev.control_routes import run_jobs
 from dev.demo.people import DANA, DEMO_PASSWORD, GRACE, LOGINS, MARCUS, PRIYA
 from dev.demo.seed import seed_demo
 from homerounds.visits.models import Status, StatusEvent, VisitRequest
@@ -118,3 +119,47 @@ async def test_restart_does_not_double_book_a_provider(context, factory, clock, 
             VisitRequest.window_start.between(booked.window_start, booked.visit_end),
         )
     ) == [booked.id]
+
+
+@pytest.mark.parametrize("hour_offset", [0, 6.2, 16.9, 19.5, 5 * 24 + 16.5])
+async def test_nurse_has_open_requests_at_any_hour(context, clock, sign_in, hour_offset):
+    clock.advance_time(timedelta(hours=hour_offset))
+    await seed_demo(context)
+
+    items = await list_items(await sign_in(PRIYA), "/requests/open")
+
+    assert len(items) == 6
+
+
+async def test_monitor_shows_every_badge(context, sign_in):
+    await seed_demo(context)
+
+    items = await list_items(await sign_in(DANA), "/requests?scope=today")
+
+    assert {item["timeliness"] for item in items} >= BADGES
+
+
+@pytest.mark.parametrize("downtime", [timedelta(minutes=90), timedelta(days=40)], ids=str)
+async def test_monitor_shows_every_badge_after_a_restart(context, clock, sign_in, downtime):
+    await seed_demo(context)
+    clock.advance_time(downtime)
+    await run_jobs(context)
+
+    await seed_demo(context)
+
+    items = await list_items(await sign_in(DANA), "/requests?scope=today")
+    assert {item["timeliness"] for item in items} >= BADGES
+
+
+async def test_restart_keeps_a_demo_request_that_a_developer_accepted(context, clock, sign_in):
+    await seed_demo(context)
+    nurse = await sign_in(PRIYA)
+    [request, *_] = await list_items(nurse, "/requests/open")
+    await nurse.client.post(
+        f"/requests/{request['id']}/accept", json={"version": request["version"]}
+    )
+    clock.advance_time(timedelta(hours=1))
+
+    await seed_demo(context)
+
+    assert request["id"] in [visit["id"] for visit in await list_items(nurse, "/requests/assigned")]
