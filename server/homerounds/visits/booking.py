@@ -1,6 +1,5 @@
 """Creates and edits requests."""
 
-from collections.abc import Sequence
 from datetime import UTC, datetime
 from hashlib import sha256
 from itertools import chain
@@ -14,6 +13,7 @@ from homerounds.accounts.sessions import Caller
 from homerounds.errors import ConflictError, InvalidFieldError
 from homerounds.phones import normalise_phone
 from homerounds.places.service import find_neighbourhood
+from homerounds.providers.service import resolve_skills
 from homerounds.visits.access import check_owner, lock_organisation, lock_request
 from homerounds.visits.broadcasts import find_matches, offer_requests, publish_changes
 from homerounds.visits.inputs import RequestEditInput, RequestInput, SeriesInput
@@ -33,15 +33,6 @@ class StaleVersionError(ConflictError):
         )
 
 
-def resolve_skills(names: Sequence[str], organisation: Organisation) -> list[str]:
-    """Return `names` as the organisation spells them, without duplicates."""
-    skills = {skill.casefold(): skill for skill in organisation.skills}
-    for name in names:
-        if name.casefold() not in skills:
-            raise InvalidFieldError("requiredSkills", f"{name} isn't on your skill list.")
-    return list(dict.fromkeys(skills[name.casefold()] for name in names))
-
-
 def normalise_input(body: RequestInput | RequestEditInput, organisation: Organisation) -> None:
     """Rewrite `body` in its stored form, so that equal values compare equal."""
     if body.patient_phone is not None:
@@ -49,7 +40,9 @@ def normalise_input(body: RequestInput | RequestEditInput, organisation: Organis
             body.patient_phone, region=organisation.phone_region, field="patientPhone"
         )
     if body.required_skills is not None:
-        body.required_skills = resolve_skills(body.required_skills, organisation)
+        body.required_skills = resolve_skills(
+            body.required_skills, organisation_skills=organisation.skills, field="requiredSkills"
+        )
     if body.window_start is not None:
         body.window_start = body.window_start.astimezone(UTC)
     if body.window_end is not None:

@@ -91,6 +91,7 @@ class VisitRequest(Base):
         Index(None, "assigned_provider_id", "window_start"),
         Index(None, "owner_id", "status", "urgency", "window_start"),
         Index(None, "org_id", "status", "urgency", "window_start"),
+        Index(None, "owner_id", "expired_at", postgresql_where=text("expired_at IS NOT NULL")),
         Index(None, "org_id", "expired_at", postgresql_where=text("expired_at IS NOT NULL")),
         Index(None, "series_id", postgresql_where=text("series_id IS NOT NULL")),
         Index(

@@ -47,7 +47,11 @@ IS_IN_DATED_SCOPE = or_(
         VisitRequest.window_start < bindparam("scope_end"),
     ),
     and_(IS_UNFINISHED, VisitRequest.window_start < bindparam("scope_start")),
-    VisitRequest.expired_at > bindparam("expired_since"),
+    and_(
+        VisitRequest.expired_at > bindparam("expired_since"),
+        # Always true, but without it a generic plan expects a third of the table to match.
+        VisitRequest.expired_at < bindparam("scope_end"),
+    ),
 )
 
 # "urgent" sorts after "routine", so descending puts it first.

@@ -106,11 +106,9 @@ async def transfer_request(
 ) -> None:
     await check_new_owner(session, owner_id=owner_id, caller=caller)
     request = await lock_request(session, caller=caller, request_id=request_id)
-    # A retry comes from a caller who can no longer see the request.
-    if request.owner_id == owner_id:
-        return
     check_visible(request, caller)
-    await change_owner(session, requests=[request], owner_id=owner_id, actor=caller, now=now)
+    if request.owner_id != owner_id:
+        await change_owner(session, requests=[request], owner_id=owner_id, actor=caller, now=now)
 
 
 async def transfer_caseload(

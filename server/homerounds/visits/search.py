@@ -12,17 +12,23 @@ from homerounds.visits.models import VisitRequest, fold_name
 from homerounds.visits.schemas import EarlierPatient, Patient
 
 REQUEST_NUMBER_PATTERN = re.compile(r"#?\s*([0-9]{1,9})")
+TRIGRAM_PATTERN = re.compile(r"\w{3}")
 MAX_PATIENT_SUGGESTIONS = 6
+
+
+def build_word_filter(word: str) -> ColumnElement[bool]:
+    folded_word = fold_name(literal(word))
+    if TRIGRAM_PATTERN.search(word) is None:
+        # LIKE would let a prepared statement read the whole trigram index.
+        return func.strpos(VisitRequest.patient_search_name, folded_word) > 0
+    # Escaped after folding, which can turn a full-width character into a LIKE wildcard.
+    escaped_word = func.regexp_replace(folded_word, r"[\\%_]", r"\\\&", "g")
+    return VisitRequest.patient_search_name.contains(escaped_word)
 
 
 def build_name_filter(query: str) -> ColumnElement[bool]:
     """Match a patient name that contains every word of `query`, in any order."""
-    # Escaped after folding, which can turn a full-width character into a LIKE wildcard.
-    words = [
-        func.regexp_replace(fold_name(literal(word)), r"[\\%_]", r"\\\&", "g")
-        for word in query.split()
-    ]
-    return and_(true(), *(VisitRequest.patient_search_name.contains(word) for word in words))
+    return and_(true(), *map(build_word_filter, query.split()))
 
 
 def build_search_filter(query: str) -> ColumnElement[bool]:
