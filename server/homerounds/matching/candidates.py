@@ -19,7 +19,6 @@ from homerounds.matching.criteria import (
 )
 from homerounds.matching.models import DirectOffer
 from homerounds.matching.schemas import MatchingProvider, RequestCandidates, UnmatchedProvider
-from homerounds.matching.service import find_failed_criteria
 from homerounds.matching.travel import build_rounded_distance_km
 from homerounds.notifications.delivery import notify_users
 from homerounds.notifications.models import NotificationKind
@@ -113,9 +112,11 @@ async def ask_provider(
     check_owner(request, caller)
     if request.status is not Status.OPEN or request.window_start <= now:
         raise ConflictError("This request is no longer open.", code="not_open")
-    if await find_failed_criteria(session, request_id=request.id, provider_id=provider_id):
+    statement = MATCHING_STATEMENT.where(User.id == provider_id)
+    provider = (await session.execute(statement, {"request_id": request.id})).first()
+    if provider is None:
         raise ConflictError("This provider no longer matches the request.", code="not_matching")
-    if await session.get(DirectOffer, (request.id, provider_id)):
+    if provider.is_asked:
         return
     session.add(DirectOffer(request_id=request.id, provider_id=provider_id, created_at=now))
     await notify_users(

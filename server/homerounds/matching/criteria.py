@@ -10,6 +10,7 @@ from sqlalchemy import (
     ColumnElement,
     Date,
     DateTime,
+    Double,
     Integer,
     SQLColumnExpression,
     and_,
@@ -28,6 +29,8 @@ from homerounds.visits.models import ACTIVE_STATUSES, VisitRequest, has_status
 
 # 1 January 1970 was a Thursday.
 EPOCH_MINUTE_OF_WEEK = 4 * MINUTES_PER_DAY
+# A degree of latitude is 111.2 km.
+MAX_LATITUDE_DEGREES_PER_KM = 1 / 111
 
 
 class Criterion(StrEnum):
@@ -94,6 +97,18 @@ def build_base_distance_km(visit: VisitColumns) -> ColumnElement[float]:
     )
 
 
+def build_distance_criterion(
+    visit: VisitColumns, radius_km: SQLColumnExpression[int]
+) -> ColumnElement[bool]:
+    # The band of latitudes follows from the distance. It lets an index skip most far requests.
+    radius_degrees = cast(radius_km, Double) * MAX_LATITUDE_DEGREES_PER_KM
+    return and_(
+        visit.lat >= ProviderProfile.base_lat - radius_degrees,
+        visit.lat <= ProviderProfile.base_lat + radius_degrees,
+        build_base_distance_km(visit) <= radius_km,
+    )
+
+
 def build_wall_clock_bounds(
     visit: VisitColumns,
 ) -> tuple[ColumnElement[datetime], ColumnElement[datetime]]:
@@ -156,7 +171,7 @@ def build_match_criteria(visit: VisitColumns) -> dict[Criterion, ColumnElement[b
     return {
         Criterion.PROVIDER_TYPE: ProviderProfile.provider_type == visit.provider_type,
         Criterion.SKILLS: ProviderProfile.verified_skills.contains(visit.required_skills),
-        Criterion.DISTANCE: build_base_distance_km(visit) <= ProviderProfile.radius_km,
+        Criterion.DISTANCE: build_distance_criterion(visit, ProviderProfile.radius_km),
         Criterion.AVAILABILITY: build_availability_criterion(visit),
         Criterion.TIME_OFF: build_time_off_criterion(visit),
         Criterion.OVERLAP: build_overlap_criterion(visit),

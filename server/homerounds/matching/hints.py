@@ -4,13 +4,13 @@ from collections import Counter
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import Integer, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from homerounds.matching.criteria import (
     STORED_VISIT,
     Criterion,
-    build_base_distance_km,
+    build_distance_criterion,
     build_match_criteria,
     build_match_filter,
 )
@@ -22,66 +22,56 @@ from homerounds.providers.service import ProfileMissingError
 from homerounds.visits.models import VisitRequest
 
 SUGGESTED_RADII_KM = (10, 25, 50, 75, MAX_RADIUS_KM)
+PROFILE_CRITERIA = (Criterion.SKILLS, Criterion.AVAILABILITY, Criterion.TIME_OFF, Criterion.OVERLAP)
+
+CRITERIA = build_match_criteria(STORED_VISIT)
+NEARBY_REQUESTS_STATEMENT = select(
+    VisitRequest.required_skills,
+    *(CRITERIA[criterion].label(criterion.value) for criterion in PROFILE_CRITERIA),
+).where(IS_OPEN_TO_PROVIDER, build_match_filter(STORED_VISIT, ignored=PROFILE_CRITERIA))
+ADDED_REQUEST_COUNT_STATEMENT = select(func.count()).where(
+    IS_OPEN_TO_PROVIDER,
+    build_match_filter(STORED_VISIT, ignored=[Criterion.DISTANCE]),
+    build_distance_criterion(STORED_VISIT, bindparam("radius_km", type_=Integer)),
+    ~CRITERIA[Criterion.DISTANCE],
+)
 
 
-def build_sole_failure_filter(criterion: Criterion) -> ColumnElement[bool]:
-    return and_(
-        IS_OPEN_TO_PROVIDER,
-        build_match_filter(STORED_VISIT, ignored=[criterion]),
-        ~build_match_criteria(STORED_VISIT)[criterion],
-    )
-
-
-TOO_FAR_REQUESTS = (
-    select(build_base_distance_km(STORED_VISIT).label("distance_km"))
-    .where(build_sole_failure_filter(Criterion.DISTANCE))
-    .subquery()
-)
-RADIUS_COUNTS_STATEMENT = select(
-    *(
-        func.count().filter(TOO_FAR_REQUESTS.c.distance_km <= radius_km)
-        for radius_km in SUGGESTED_RADII_KM
-    )
-)
-REQUIRED_SKILLS_STATEMENT = select(VisitRequest.required_skills).where(
-    build_sole_failure_filter(Criterion.SKILLS)
-)
-SCHEDULE_COUNTS_STATEMENT = select(
-    *(
-        select(func.count()).where(build_sole_failure_filter(criterion)).scalar_subquery()
-        for criterion in (Criterion.AVAILABILITY, Criterion.TIME_OFF, Criterion.OVERLAP)
-    )
-)
+async def suggest_radius(
+    session: AsyncSession, *, profile: ProviderProfile, now: datetime
+) -> RadiusHint | None:
+    """Return the smallest of SUGGESTED_RADII_KM that would add a request."""
+    for radius_km in (radius for radius in SUGGESTED_RADII_KM if radius > profile.radius_km):
+        request_count = await session.scalar(
+            ADDED_REQUEST_COUNT_STATEMENT,
+            {"provider_id": profile.user_id, "radius_km": radius_km, "now": now},
+        )
+        if request_count:
+            return RadiusHint(radius_km=radius_km, request_count=request_count)
+    return None
 
 
 async def get_match_hints(session: AsyncSession, *, provider_id: UUID, now: datetime) -> MatchHints:
     profile = await session.get(ProviderProfile, provider_id)
     if profile is None:
         raise ProfileMissingError
-    parameters = {"provider_id": provider_id, "now": now}
-
-    radius_counts = (await session.execute(RADIUS_COUNTS_STATEMENT, parameters)).one()
-    radius_hints = (
-        RadiusHint(radius_km=radius_km, request_count=request_count)
-        for radius_km, request_count in zip(SUGGESTED_RADII_KM, radius_counts, strict=True)
-        if request_count > 0
+    rows = await session.execute(
+        NEARBY_REQUESTS_STATEMENT, {"provider_id": provider_id, "now": now}
     )
-    skill_counts = Counter(
-        skill
-        for required_skills in await session.scalars(REQUIRED_SKILLS_STATEMENT, parameters)
-        for skill in required_skills
-        if skill not in profile.verified_skills
-    )
-    outside_availability_count, time_off_count, overlap_count = (
-        await session.execute(SCHEDULE_COUNTS_STATEMENT, parameters)
-    ).one()
+    criterion_counts: Counter[Criterion] = Counter()
+    skill_counts: Counter[str] = Counter()
+    for row in rows.mappings():
+        failed_criteria = [criterion for criterion in PROFILE_CRITERIA if not row[criterion.value]]
+        if len(failed_criteria) == 1:
+            criterion_counts.update(failed_criteria)
+            skill_counts.update(set(row["required_skills"]) - set(profile.verified_skills))
     return MatchHints(
-        wider_radius=next(radius_hints, None),
+        wider_radius=await suggest_radius(session, profile=profile, now=now),
         missing_skills=[
             SkillHint(skill=skill, request_count=count, is_in_profile=skill in profile.skills)
             for skill, count in sorted(skill_counts.items(), key=lambda item: (-item[1], item[0]))
         ],
-        outside_availability_count=outside_availability_count,
-        time_off_count=time_off_count,
-        overlap_count=overlap_count,
+        outside_availability_count=criterion_counts[Criterion.AVAILABILITY],
+        time_off_count=criterion_counts[Criterion.TIME_OFF],
+        overlap_count=criterion_counts[Criterion.OVERLAP],
     )

@@ -1,10 +1,20 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from homerounds.database import Base
+from homerounds.visits.models import VisitRequest
+
+# Serves the band of latitudes in the distance criterion.
+Index(
+    "ix_visit_requests_open_by_latitude",
+    VisitRequest.org_id,
+    VisitRequest.provider_type,
+    VisitRequest.lat,
+    postgresql_where=text("status = 'open'"),
+)
 
 
 class DirectOffer(Base):

@@ -12,7 +12,7 @@ from homerounds.visits.models import Status
 
 MAX_RADIUS_KM = 100
 MAX_SLOT_COUNT = 70
-MAX_SKILL_COUNT = 200
+MAX_SKILL_COUNT = 100
 
 
 class AvailabilitySlot(ApiModel):

@@ -3,14 +3,15 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from homerounds.accounts.models import Organisation, User
+from homerounds.accounts.events import publish_member_change
+from homerounds.accounts.models import User
 from homerounds.accounts.sessions import Caller
 from homerounds.errors import InvalidFieldError, NotFoundError
-from homerounds.live.events import EventType, publish_event
 from homerounds.phones import normalise_phone
 from homerounds.providers.availability import build_available_minutes
 from homerounds.providers.models import ProviderProfile, ProviderType, StoredSlot
 from homerounds.providers.schemas import ProviderProfileInput, ProviderProfileOutput
+from homerounds.visits.access import lock_organisation
 
 
 class ProfileMissingError(NotFoundError):
@@ -47,9 +48,7 @@ async def save_profile(
 ) -> ProviderProfileOutput:
     phone = normalise_phone(body.phone, region=caller.phone_region, field="phone")
     # The lock keeps the skill list as it is, and serialises two first saves.
-    organisation = await session.get_one(
-        Organisation, caller.org_id, with_for_update={"key_share": True}
-    )
+    organisation = await lock_organisation(session, caller=caller)
     skills = resolve_skills(body.skills, organisation_skills=organisation.skills, field="skills")
     profile = await lock_profile(session, user_id=caller.id) or ProviderProfile(user_id=caller.id)
 
@@ -74,9 +73,5 @@ async def save_profile(
     await session.flush()
     await session.execute(update(User).where(User.id == caller.id).values(phone=phone))
 
-    await publish_event(session, user_ids=[caller.id], event_type=EventType.ACCOUNT_CHANGED)
-    admin_ids = await session.scalars(
-        select(User.id).where(User.org_id == caller.org_id, User.is_admin, User.active)
-    )
-    await publish_event(session, user_ids=admin_ids, event_type=EventType.TEAM_CHANGED)
+    await publish_member_change(session, org_id=caller.org_id, user_id=caller.id)
     return await get_profile(session, user_id=caller.id)

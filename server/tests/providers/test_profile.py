@@ -1,9 +1,11 @@
 import asyncio
 from datetime import datetime
 
+import psycopg
 import pytest
 
 from homerounds.accounts.models import Role
+from homerounds.live.events import CHANNEL, AddressedEvent, EventType
 from tests.factories import BASE_LAT, BASE_LNG, NEW_YORK
 
 PROFILE_PATH = "/me/provider-profile"
@@ -155,3 +157,26 @@ async def test_saved_slots_decide_whether_a_visit_until_midnight_matches(
     await save_profile(nurse, availability=slots)
 
     assert (await nurse.client.get("/requests/open")).json()["totalCount"] == expected_count
+
+
+@pytest.fixture
+async def list_published_events(database_url):
+    async with await psycopg.AsyncConnection.connect(database_url, autocommit=True) as connection:
+        await connection.execute(f"LISTEN {CHANNEL}")
+
+        async def list_events(event_count):
+            return [
+                AddressedEvent.model_validate_json(message.payload)
+                async for message in connection.notifies(timeout=10, stop_after=event_count)
+            ]
+
+        yield list_events
+
+
+async def test_save_tells_the_provider_and_the_admins(admin, manager, nurse, list_published_events):
+    await save_profile(nurse)
+
+    assert [(item.event.type, item.user_ids) for item in await list_published_events(2)] == [
+        (EventType.ACCOUNT_CHANGED, [nurse.id]),
+        (EventType.TEAM_CHANGED, [admin.id]),
+    ]
