@@ -6,7 +6,12 @@ from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from homerounds.places.models import STREET_WORDS_SQL
-from homerounds.places.words import DIRECTIONS, GENERIC_WORDS, abbreviate_word, list_abbreviations
+from homerounds.places.words import (
+    DIRECTION_WORDS,
+    GENERIC_WORDS,
+    abbreviate_word,
+    list_abbreviations,
+)
 
 # A shorter prefix matches too much of the word index.
 MIN_WORD_PREFIX_LENGTH = 3
@@ -91,14 +96,15 @@ def build_word_query(words: list[str]) -> str | None:
     names = [
         word
         for word in words
-        if len(word) > 1 and word[-1].isalpha() and abbreviate_word(word) not in DIRECTIONS.values()
+        if len(word) > 1 and word[-1].isalpha() and word not in DIRECTION_WORDS
     ]
     if not names:
         return None
     # A generic word alone, as in "St Paul St" or "Park Ave", matches too many streets.
     name_word_count = 2 if abbreviate_word(names[0]) in GENERIC_WORDS else 1
+    directions = [word for word in words[: words.index(names[0])] if word in DIRECTION_WORDS]
     terms = [f"'{number}'" for number in numbers[:1]]
-    terms += map(build_word_term, names[:name_word_count])
+    terms += map(build_word_term, directions + names[:name_word_count])
     return " & ".join(terms) if len(terms) >= name_word_count else None
 
 

@@ -11,12 +11,16 @@ from homerounds.places.geometry import Position, estimate_distance_km
 from homerounds.places.words import DIRECTIONS, build_key
 
 MAX_FIELD_LENGTH = 100
+MAX_REGION_CODE_LENGTH = 3
+# Files repeat their streets, house numbers and towns, so each is normalised once.
+CACHE_SIZE = 20_000
 # Beyond this distance from a ZIP code's centre, the same digits are another country's postcode.
 MAX_ZIP_DISTANCE_KM = 300
 # A spreadsheet saves 02139 as 2139, 2139.0 or '02139, and may drop the hyphen of ZIP+4.
 ZIP_CODE_PATTERN = re.compile(r"'?([0-9]{3,5})(?:[- ]?[0-9]{4})?(?:[.,]0+)?")
-DECIMAL_ZEROS_PATTERN = re.compile(r"[.,]0+$")
-UNSTORABLE_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
+# A spreadsheet saves the house number 1800 as 1,800 or 1800.0.
+NUMBER_FORMATTING_PATTERN = re.compile(r"(?<=[0-9])[., ](?=[0-9]{3}\b)|[.,]0{1,2}$")
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\ud800-\udfff]")
 # A spreadsheet saves the house number 1-2 as 2-Jan or 1/2/2027.
 DATE_PATTERN = re.compile(
     r"JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC|/[0-9]+/|[0-9]{4}-[0-9]{2}-[0-9]{2}"
@@ -51,12 +55,12 @@ def clean_text(text: str) -> str:
     cleaned_text = " ".join(text.split())
     if len(cleaned_text) > MAX_FIELD_LENGTH:
         raise InvalidRecordError(f"a value longer than {MAX_FIELD_LENGTH} characters")
-    if UNSTORABLE_PATTERN.search(cleaned_text):
-        raise InvalidRecordError("a NUL or surrogate character")
+    if CONTROL_CHARACTER_PATTERN.search(cleaned_text):
+        raise InvalidRecordError("a control character")
     return "" if cleaned_text.lower() in MISSING_VALUES else cleaned_text
 
 
-@lru_cache(maxsize=50_000)
+@lru_cache(CACHE_SIZE)
 def normalise_name(text: str) -> tuple[str, str]:
     """Return `text` for display, capitalised if it has one letter case, and its search key."""
     name = clean_text(text)
@@ -70,6 +74,30 @@ def normalise_name(text: str) -> tuple[str, str]:
             for word in name.lower().split()
         )
     return name, build_key(name)
+
+
+@lru_cache(CACHE_SIZE)
+def normalise_house_number(text: str) -> tuple[str, str]:
+    """Return `text` for display, and its search key."""
+    number = NUMBER_FORMATTING_PATTERN.sub("", clean_text(text)).upper()
+    if DATE_PATTERN.search(number):
+        raise InvalidRecordError("a date in place of the house number")
+    return number, build_key(number)
+
+
+@lru_cache(CACHE_SIZE)
+def normalise_locality(
+    *, cities: tuple[str, ...], regions: tuple[str, ...], postcode: str
+) -> tuple[str, str, str]:
+    """Return the first of `cities` and of `regions` that is not blank, and the locality's key."""
+    city, region = (
+        next(filter(None, (normalise_name(text)[0] for text in texts)), "")
+        for texts in (cities, regions)
+    )
+    if not city and not postcode:
+        raise InvalidRecordError("no city or postcode (supply one with --city)")
+    region = region.upper() if len(region) <= MAX_REGION_CODE_LENGTH else region
+    return city, region, build_key(f"{city} {region} {postcode}")
 
 
 def parse_position(record: SourceRecord) -> Position:
@@ -117,24 +145,16 @@ class AddressBuilder:
         street, street_key = normalise_name(record.street)
         if not street_key:
             raise InvalidRecordError("no street")
-        number = DECIMAL_ZEROS_PATTERN.sub("", clean_text(record.number)).upper()
-        if DATE_PATTERN.search(number):
-            raise InvalidRecordError("a date in place of the house number")
-        if number:
-            street, street_key = f"{number} {street}", f"{build_key(number)} {street_key}".strip()
+        number, number_key = normalise_house_number(record.number)
+        street, street_key = f"{number} {street}".strip(), f"{number_key} {street_key}".strip()
         if not any(word.isdigit() for word in street_key.split()[:2]):
             raise InvalidRecordError("no house number")
 
         postcode, area = self.resolve_postcode(record.postcode, position)
-        city = normalise_name(record.city)[0] or normalise_name(self.default_city)[0]
-        city = city or (area.city if area else "")
-        if not city and not postcode:
-            raise InvalidRecordError("no city or postcode (supply one with --city)")
-        region = clean_text(record.region) or clean_text(self.default_region)
-        region = region or (area.region if area else "")
-        region = region.upper() if len(region) <= 3 else normalise_name(region)[0]
-        locality_key = " ".join(
-            key for part in (city, region, postcode) if (key := normalise_name(part)[1])
+        city, region, locality_key = normalise_locality(
+            cities=(record.city, self.default_city, area.city if area else ""),
+            regions=(record.region, self.default_region, area.region if area else ""),
+            postcode=postcode,
         )
         neighbourhood = normalise_name(record.neighbourhood)[0]
         return AddressRow(

@@ -26,6 +26,7 @@ ORDINALS = {
 }  # fmt: skip
 # Stored keys are built with these, so a change needs a migration that rebuilds the keys.
 ABBREVIATIONS = DIRECTIONS | STREET_TERMS | ORDINALS
+DIRECTION_WORDS = {*DIRECTIONS, *DIRECTIONS.values()}
 GENERIC_WORDS = {*DIRECTIONS.values(), *STREET_TERMS.values()}
 
 # A fraction, a number with its ordinal suffix, or letters. "11A" and "11-A" are both two words.

@@ -69,6 +69,13 @@ def test_spreadsheet_variant_loads_the_same(import_file, select_addresses, varia
     assert select_addresses() == [CLARY]
 
 
+@pytest.mark.parametrize("number", ["1,000", "1.000", "1 000", "1,000.00"])
+def test_house_number_loses_its_thousands_separator(import_file, select_addresses, number):
+    import_file(CSV.replace(",18,", f',"{number}",'))
+
+    assert select_addresses()[0][0] == "1000 Clary St"
+
+
 def test_column_options_and_defaults_read_a_city_file(import_file, select_addresses):
     content = "StNm,StName,X,Y,Area\n18,Clary St,-71.098,42.374,The Port\n"
     columns = "--number-column stnm --street-column StName --lng-column X --lat-column Y"
@@ -127,7 +134,7 @@ def test_report_counts_loaded_duplicate_and_skipped_rows(import_file):
         ("Clary St", "", "no street"),
         ("Clary St", "Clary, St", "more values than columns"),
         ("Clary St", "a" * 101, "a value longer than 100"),
-        ("Clary St", "Clary\x00", "a NUL"),
+        ("Clary St", "Clary\x00", "a control character"),
         ("Cambridge,,MA,02139", ",,MA,", "no city or postcode (supply one with --city)"),
     ],
 )

@@ -200,6 +200,13 @@ async def test_punctuation_is_not_query_syntax(search, query):
     assert await search(query) == []
 
 
+async def test_direction_narrows_a_common_street_name(import_file, search):
+    rows = "".join(f"-71,42,{number} Tower Rd,Boston\n" for number in range(1, 100))
+    import_file("LON,LAT,STREET,CITY\n" + rows)
+
+    assert list_labels(await search("north tower rd")) == ["7080 N Tower Rd, Denver, CO"]
+
+
 async def test_common_street_is_found_in_the_typed_town(import_file, search):
     towns = [f"{first}{second}ville" for first in "bcdfghjklm" for second in "aeiouyrl"]
     import_file("LON,LAT,STREET,CITY\n" + "".join(f"-71,42,1 Main St,{town}\n" for town in towns))
