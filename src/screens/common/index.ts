@@ -1,4 +1,7 @@
 export { AddressField, type AddressValue } from './AddressField';
+export { ColleagueSheet } from './ColleagueSheet';
 export { ConnectionBanner } from './ConnectionBanner';
 export { DateTimeField } from './DateTimeField';
+export { InlineQueryView } from './InlineQueryView';
+export { MarkMissedSheet } from './MarkMissedSheet';
 export { QueryView } from './QueryView';

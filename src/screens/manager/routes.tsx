@@ -1,10 +1,28 @@
+import { i18next } from '../../localization';
 import type { AreaRoutes } from '../../navigation/types';
+import { RequestDetailScreen } from './detail/RequestDetailScreen';
+import { Monitor } from './monitor/Monitor';
+import { usePrefetchMonitor } from './monitor/useMonitor';
 
 export type ManagerParamList = {
   RequestDetail: { requestId: string };
+  NewRequest: { copyFromRequestId?: string } | undefined;
+  EditRequest: { requestId: string };
+  ReopenRequest: { requestId: string };
+  RecordDetail: { recordId: string };
+  InvitePeople: undefined;
 };
 
 export const managerRoutes: AreaRoutes<ManagerParamList> = {
-  screens: {},
-  homeLists: [],
+  screens: { RequestDetail: { component: RequestDetailScreen, audiences: ['manager'] } },
+  homeLists: [
+    {
+      name: 'monitor',
+      audience: 'manager',
+      component: Monitor,
+      getLabel: () => i18next.t('manager:monitor.title'),
+      getTitle: () => i18next.t('manager:monitor.title'),
+      usePrefetch: usePrefetchMonitor,
+    },
+  ],
 };
