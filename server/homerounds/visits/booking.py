@@ -8,8 +8,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from homerounds.accounts.models import Organisation
-from homerounds.accounts.sessions import Caller
+from homerounds.accounts.models import Organisation, User
+from homerounds.accounts.sessions import AccountDisabledError, Caller
 from homerounds.errors import ConflictError, InvalidFieldError
 from homerounds.phones import normalise_phone
 from homerounds.places.service import find_neighbourhood
@@ -88,6 +88,9 @@ async def create_requests(
 ) -> VisitRequest:
     """Create and offer one request, or a series for a SeriesInput, and return the first."""
     organisation = await lock_organisation(session, caller=caller)
+    # A deactivation that held the lock has already handed over the caller's requests.
+    if not await session.scalar(select(User.active).where(User.id == caller.id)):
+        raise AccountDisabledError
     normalise_input(body, organisation)
     if submitted_request := await find_submitted_draft(session, body=body, caller=caller):
         return submitted_request
@@ -155,6 +158,8 @@ async def edit_request(
     check_window_length(request.window_start, request.window_end)
     if "window_start" in changes:
         check_lead_time(request.window_start, now)
+        # The new window can become unfilled in its turn.
+        request.sent_alerts = []
     record_change(request, now)
     if changes.keys() & {"lat", "lng"}:
         request.neighbourhood = await find_neighbourhood(session, lat=request.lat, lng=request.lng)

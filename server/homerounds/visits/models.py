@@ -163,7 +163,7 @@ class VisitRequest(Base):
     assigned_provider_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     # How many matching providers were notified when the request was last offered.
     offered_count: Mapped[int] = mapped_column(default=0)
-    # The alerts that the owner has had since the request last became open.
+    # The alerts that the owner has had since the request last became open or was moved.
     sent_alerts: Mapped[list[str]] = mapped_column(default=list)
     accepted_at: Mapped[datetime | None]
     en_route_at: Mapped[datetime | None]

@@ -3,8 +3,9 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event
+from sqlalchemy import event, update
 
+from homerounds.accounts.models import Organisation, User
 from homerounds.places.service import find_neighbourhood
 from tests.factories import BASE_LNG, START_TIME, get_latitude_at
 from tests.visits.helpers import (
@@ -157,6 +158,20 @@ async def test_changed_draft_returns_409_with_the_request_id(manager):
 
     assert get_refusal(response) == (409, "draft_already_submitted")
     assert response.json()["requestId"] == request["id"]
+
+
+async def test_create_that_waits_for_a_deactivation_is_refused(context, organisation, manager):
+    is_authenticated = asyncio.Event()
+    async with context.database.begin_transaction() as session:
+        await session.get(Organisation, organisation.id, with_for_update=True)
+        await session.execute(update(User).values(active=False))
+        event.listen(
+            context.database.write_engine.sync_engine, "begin", lambda _: is_authenticated.set()
+        )
+        call = asyncio.create_task(manager.client.post("/requests", json=build_request_body()))
+        await is_authenticated.wait()
+
+    assert get_refusal(await call) == (401, "account_disabled")
 
 
 async def test_provider_cannot_create_a_request(nurse):

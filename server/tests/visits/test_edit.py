@@ -1,7 +1,9 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import select, update
 
+from homerounds.visits.models import VisitRequest
 from tests.factories import START_TIME
 from tests.visits.helpers import (
     WINDOW_START,
@@ -92,6 +94,19 @@ async def test_edit_notifies_only_newly_matching_providers(factory, organisation
     assert response.json()["offeredCount"] == 2
     assert await list_notification_kinds(factory, nurse) == ["request_offered"]
     assert await list_notification_kinds(factory, unverified_nurse) == ["request_offered"]
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected"),
+    [(build_window(WINDOW_START + timedelta(days=1)), []), ({"notes": "x"}, ["request_unfilled"])],
+)
+async def test_only_a_new_start_clears_the_sent_alerts(factory, manager, fields, expected):
+    request = await create_request(manager)
+    await factory.execute_statement(update(VisitRequest).values(sent_alerts=["request_unfilled"]))
+
+    await edit_request(manager, request, **fields)
+
+    assert await factory.select_rows(select(VisitRequest.sent_alerts)) == [expected]
 
 
 async def test_admin_cannot_edit_a_colleagues_request(admin, manager):
