@@ -1,6 +1,6 @@
 """A provider's Open Requests list."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Annotated
 from uuid import UUID
 
@@ -17,12 +17,15 @@ from homerounds.matching.travel import build_rounded_distance_km
 from homerounds.pagination import PAGE_SIZE, decode_cursor, split_page
 from homerounds.providers.models import ProviderProfile
 from homerounds.visits.models import Status, Urgency, VisitRequest, has_status
+from homerounds.visits.timeliness import NOW
 
 # Pairs the provider with each request that can still be accepted.
 IS_OPEN_TO_PROVIDER = and_(
     ProviderProfile.user_id == bindparam("provider_id"),
     has_status(Status.OPEN),
-    VisitRequest.window_start > bindparam("now"),
+    # Nearly every open request passes this. As a plain comparison it looks selective, so the
+    # planner would scan an index on window_start, and plan every call anew.
+    VisitRequest.window_start - NOW > timedelta(0),
 )
 IS_ROUTINE = VisitRequest.urgency == Urgency.ROUTINE
 IS_DIRECT_OFFER = exists().where(
@@ -87,7 +90,10 @@ async def list_open_requests(
     if cursor is not None:
         statement = NEXT_PAGE_STATEMENT
         parameters.update(zip(CURSOR_PARAMETERS, decode_cursor(cursor, SORT_KEY_TYPE), strict=True))
-    rows = (await session.execute(statement, parameters)).mappings().all()
+    result = await session.execute(statement, parameters)
+    # Pydantic reads a dict several times faster than a Row or a RowMapping.
+    column_names = tuple(result.keys())
+    rows = [dict(zip(column_names, row, strict=True)) for row in result]
     items, next_cursor = split_page(
         rows, lambda row: tuple(row[name] for name in CURSOR_PARAMETERS)
     )
