@@ -10,7 +10,7 @@ import { Provider } from 'react-redux';
 import { ToastHost } from './components';
 import { LogoCover } from './screens/common/LogoCover';
 import { type Services, ServicesContext } from './services';
-import { type AppStore, createAppStore, startDeviceListeners } from './store';
+import { type AppStore, createAppStore, startDeviceListeners, startLiveUpdates } from './store';
 
 type AppProvidersProps = {
   services: Services;
@@ -26,6 +26,7 @@ export function AppProviders({ services, children }: AppProvidersProps) {
   }, [services]);
 
   useEffect(() => store && startDeviceListeners(store, services.networkStatus), [store, services]);
+  useEffect(() => store && startLiveUpdates(store, services), [store, services]);
 
   return (
     <GestureHandlerRootView style={styles.root}>

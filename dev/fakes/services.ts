@@ -1,23 +1,36 @@
-import type { Services } from '../../src/services';
+import { type Services, SocketConnection } from '../../src/services';
+import { FakePush } from '../FakePush';
 import type { InMemoryApi } from '../InMemoryApi';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeLocalNotifications } from './FakeLocalNotifications';
 import { FakeNetworkStatus } from './FakeNetworkStatus';
+import { FakeSocketServer } from './FakeSocketServer';
 import { InMemoryStorage } from './InMemoryStorage';
+
+const API_URL = 'https://api.homerounds.test';
 
 export interface FakeServices extends Services {
   secureStorage: InMemoryStorage;
   keyValueStorage: InMemoryStorage;
   networkStatus: FakeNetworkStatus;
+  pushService: FakePush;
+  localNotifications: FakeLocalNotifications;
+  socketServer: FakeSocketServer;
 }
 
 /** One fake device. Its photo, position, sharing and settings methods are Jest mocks. */
 export function createFakeServices(api: InMemoryApi): FakeServices {
+  const socketServer = new FakeSocketServer();
   return {
-    apiUrl: 'https://api.homerounds.test',
+    apiUrl: API_URL,
     httpAdapter: api.adapter,
     secureStorage: new InMemoryStorage(),
     keyValueStorage: new InMemoryStorage(),
     networkStatus: new FakeNetworkStatus(),
+    socketServer,
+    liveConnection: new SocketConnection(API_URL, socketServer.createSocket),
+    pushService: new FakePush(),
+    localNotifications: new FakeLocalNotifications(),
     deviceLocale: { getTimezone: () => 'America/New_York', getRegion: () => 'US' },
     dateTimePicker: FakeDateTimePicker,
     photoPicker: { pickPhotos: jest.fn().mockResolvedValue({ status: 'cancelled' }) },

@@ -86,3 +86,28 @@ textarea {
   pointer-events: none;
   transform: translateX(-50%);
 }
+
+.push-banner {
+  position: fixed;
+  top: 4px;
+  left: 50%;
+  box-sizing: border-box;
+  width: min(100% - 16px, 414px);
+  padding: 8px 14px;
+  border-radius: 16px;
+  background: #1e293b;
+  color: #fff;
+  font-size: 12px;
+  pointer-events: none;
+  transform: translateX(-50%);
+}
+
+.push-banner a {
+  display: block;
+  width: fit-content;
+  margin: 0 auto 2px;
+  font: 13px Inter-SemiBold;
+  text-decoration: underline;
+  cursor: pointer;
+  pointer-events: auto;
+}

@@ -1,6 +1,14 @@
-import type { Geolocation, KeyValueStorage, NetworkStatus, Services } from '../../src/services';
+import {
+  createSocketPushService,
+  type Geolocation,
+  type KeyValueStorage,
+  type NetworkStatus,
+  type Services,
+  SocketConnection,
+} from '../../src/services';
 import { showDeviceNotice } from './deviceNotice';
 import { fileSharing, photoPicker } from './files';
+import { localNotifications } from './localNotifications';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 
 const POSITION_TIMEOUT_MS = 3_000;
@@ -43,12 +51,16 @@ const geolocation: Geolocation = {
 };
 
 export function createPreviewServices(apiUrl: string): Services {
+  const liveConnection = new SocketConnection(apiUrl);
   return {
     apiUrl,
     httpAdapter: 'xhr',
     secureStorage: createLocalStorage('keychain:'),
     keyValueStorage: createLocalStorage('storage:'),
     networkStatus,
+    liveConnection,
+    pushService: createSocketPushService(liveConnection, localNotifications),
+    localNotifications,
     deviceLocale: {
       getTimezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
       getRegion: () => new Intl.Locale(navigator.language).maximize().region ?? 'US',

@@ -1,2 +1,4 @@
 export { ServicesContext, useServices } from './ServicesContext';
+export { SocketConnection } from './SocketConnection';
+export { createSocketPushService } from './socketPushService';
 export type * from './types';

@@ -1,6 +1,9 @@
 import type { AxiosRequestConfig } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { LiveMessage, NotificationItem } from '../api';
+import type { SessionEndReason } from '../store/sessionSlice';
+
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -81,6 +84,41 @@ export interface ExternalApps {
   openSystemSettings(): Promise<void>;
 }
 
+export interface LiveSession {
+  token: string;
+  /** Called when the server rejects `token`. The connection then stays closed. */
+  onEnded: (reason: SessionEndReason) => void;
+}
+
+export interface LiveConnection {
+  /** Stays connected, with backoff after a failure, until `disconnect`. */
+  connect(session: LiveSession): void;
+  /** Replaces the socket at once. Does nothing while disconnected. */
+  reconnect(): void;
+  disconnect(): void;
+  /** Returns the unsubscribe function. */
+  onMessage(listener: (message: LiveMessage) => void): () => void;
+}
+
+export interface PushService {
+  /** Asks for permission. Resolves to the push token, or to null when permission is refused. */
+  register(): Promise<string | null>;
+  /** Returns the unsubscribe function. */
+  onMessage(listener: (notification: NotificationItem) => void): () => void;
+}
+
+/** The operating system's notification centre. */
+export interface LocalNotifications {
+  requestPermission(): Promise<boolean>;
+  hasPermission(): Promise<boolean>;
+  /** Shows nothing without permission. */
+  show(item: NotificationItem): Promise<void>;
+  dismiss(notificationId: string): Promise<void>;
+  dismissAll(): Promise<void>;
+  /** Also reports the press that launched the app. Returns the unsubscribe function. */
+  onPress(listener: (item: NotificationItem) => void): () => void;
+}
+
 /** Everything that depends on the device. The entry point passes it to `App`. */
 export interface Services {
   /** Base URL of the API, without a trailing slash. */
@@ -89,6 +127,9 @@ export interface Services {
   secureStorage: KeyValueStorage;
   keyValueStorage: KeyValueStorage;
   networkStatus: NetworkStatus;
+  liveConnection: LiveConnection;
+  pushService: PushService;
+  localNotifications: LocalNotifications;
   deviceLocale: DeviceLocale;
   dateTimePicker: ComponentType<DateTimePickerProps>;
   photoPicker: PhotoPicker;

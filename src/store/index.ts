@@ -10,5 +10,6 @@ export { selectAccount } from './accountSlice';
 export { selectIsOnline, selectServerClockOffsetMs } from './connectionSlice';
 export { type AppDispatch, type AppStore, type AppThunk, createAppStore } from './createAppStore';
 export { startDeviceListeners } from './deviceListeners';
+export { startLiveUpdates } from './liveUpdates';
 export { selectSessionEndReason, selectToken } from './sessionSlice';
 export { signOut, startSession } from './sessionThunks';
