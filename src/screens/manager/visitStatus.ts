@@ -4,6 +4,7 @@ import { i18next } from '../../localization';
 import type { Tone } from '../../theme';
 import {
   formatDuration,
+  formatTime,
   formatTimestamp,
   joinDetails,
   type Instant,
@@ -40,7 +41,7 @@ export function formatExpectedArrival(
   context: TimeContext,
 ): string {
   const key = isAfter(expectedArrivalAt, windowEnd) ? 'expectedAfterWindow' : 'expected';
-  return i18next.t(`manager:eta.${key}`, { time: formatTimestamp(expectedArrivalAt, context) });
+  return i18next.t(`manager:eta.${key}`, { time: formatTime(expectedArrivalAt, context) });
 }
 
 /** The estimated arrival, unless it has passed without a check-in and so says nothing. */
@@ -75,7 +76,7 @@ function formatEnRoute(visit: VisitProgress, enRouteAt: string, context: TimeCon
   const estimate = getPendingEstimate(visit, context);
   if (visit.timeliness === 'late') {
     const position = estimate
-      ? i18next.t('manager:eta.expected', { time: formatTimestamp(estimate, context) })
+      ? i18next.t('manager:eta.expected', { time: formatTime(estimate, context) })
       : i18next.t('statuses.en_route');
     return joinDetails(position, formatOverdue(visit, context));
   }

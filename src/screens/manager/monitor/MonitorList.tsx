@@ -70,7 +70,7 @@ export function MonitorList({ page, monitor }: MonitorListProps) {
   return (
     <FlashList
       // A new filter starts at the top.
-      key={[filters.scope, filters.owner, group].join()}
+      key={[filters.scope, filters.owner, group, searchQuery].join()}
       data={items}
       renderItem={renderItem}
       keyExtractor={getListItemKey}

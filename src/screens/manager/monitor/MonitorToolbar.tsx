@@ -122,6 +122,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   wrapping: { flexWrap: 'wrap' },
-  searchField: { flex: 1 },
+  searchField: { flex: 1, marginRight: spacing.xs },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, marginLeft: 'auto' },
 });

@@ -3,8 +3,8 @@ import type { BadgeStatus } from '../../../components';
 import { i18next } from '../../../localization';
 import type { Tone } from '../../../theme';
 import {
-  formatDayWindow,
   formatDuration,
+  formatRelativeDay,
   formatWindow,
   getDayOffset,
   joinDetails,
@@ -35,12 +35,17 @@ interface ContentOptions {
   isNumberShown: boolean;
 }
 
+/** A day other than today gets a line of its own, so that the window does not break in two. */
+function formatSchedule(row: MonitorRow, context: TimeContext): string {
+  const { windowStart, windowEnd, durationMin } = row;
+  const times = joinDetails(formatWindow(windowStart, windowEnd, context), formatDuration(durationMin));
+  return getDayOffset(windowStart, context) === 0 ? times : `${formatRelativeDay(windowStart, context)}\n${times}`;
+}
+
 export function buildRequestCardContent(
   row: MonitorRow,
   { timeContext, isNumberShown }: ContentOptions,
 ): RequestCardContent {
-  const isToday = getDayOffset(row.windowStart, timeContext) === 0;
-  const formatRange = isToday ? formatWindow : formatDayWindow;
   const etaStatus = getEtaStatus(row, timeContext);
   const noProviderKey = row.status === 'open' ? 'noProviderYet' : 'noProvider';
   return {
@@ -52,10 +57,7 @@ export function buildRequestCardContent(
       i18next.t(`providerTypes.${row.providerType}`),
       row.requiredSkills.join(', '),
     ),
-    subtitle: joinDetails(
-      formatRange(row.windowStart, row.windowEnd, timeContext),
-      formatDuration(row.durationMin),
-    ),
+    subtitle: formatSchedule(row, timeContext),
     badgeStatus: getBadgeStatus(row),
     isUrgent: row.urgency === 'urgent',
     ownerName: row.ownerName,
