@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useRef } from 'react';
+import { type ComponentProps, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MultiSelect, type IMultiSelectRef } from 'react-native-element-dropdown';
@@ -15,11 +15,14 @@ import { useDropdownProps, type DropdownFieldProps } from './useDropdownProps';
 type MultiSelectFieldProps<Value> = DropdownFieldProps<Value> & {
   value: readonly Value[];
   onChange: (value: Value[]) => void;
+  /** Overrides the appearance of a selected value's badge. */
+  getBadgeProps?: (value: Value) => ComponentProps<typeof Badge>;
 };
 
 export function MultiSelectField<Value extends string>({
   value,
   onChange,
+  getBadgeProps,
   ...fieldProps
 }: MultiSelectFieldProps<Value>) {
   const { t } = useTranslation();
@@ -49,7 +52,7 @@ export function MultiSelectField<Value extends string>({
         flatListProps={{ ...dropdownProps.flatListProps, ListFooterComponent: doneButton }}
         renderSelectedItem={(option: Option<Value>) => (
           <View style={styles.selectedItem}>
-            <Badge label={option.label} trailingIcon={X} />
+            <Badge label={option.label} trailingIcon={X} {...getBadgeProps?.(option.value)} />
           </View>
         )}
       />

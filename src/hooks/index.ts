@@ -8,5 +8,5 @@ export { useNow } from './useNow';
 export { type PagedQueryState, usePagedQuery } from './usePagedQuery';
 export type { QueryState } from './useQueryState';
 export { type Session, useSession } from './useSession';
-export { useSubmit } from './useSubmit';
+export { type Submission, useSubmit } from './useSubmit';
 export { useTimeContext } from './useTimeContext';

@@ -1,0 +1,14 @@
+import { api } from '../../api';
+import { useCachedQuery, usePagedQuery } from '../../hooks';
+
+export function useOpenRequests() {
+  return usePagedQuery(api.endpoints.listOpenRequests, {});
+}
+
+export function useAssignedVisits() {
+  return useCachedQuery(api.endpoints.listAssignedVisits, undefined);
+}
+
+export function useProviderProfile() {
+  return useCachedQuery(api.endpoints.getProviderProfile, undefined, { isPolled: false });
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Visit } from '../../../api';
+import { ConfirmSheet } from '../../../components';
+import { useSubmit, useTimeContext } from '../../../hooks';
+import { formatDuration } from '../../../utils';
+import { useVisitSteps } from './useVisitSteps';
+import { getMinutesUntilWindow } from './visitSchedule';
+
+type EarlyCheckInSheetProps = { visit: Visit; onClose: () => void };
+
+export function EarlyCheckInSheet({ visit, onClose }: EarlyCheckInSheetProps) {
+  const { t } = useTranslation('provider');
+  const timeContext = useTimeContext();
+  const { checkIn } = useVisitSteps(visit.id);
+  const { submit, isSubmitting, isDisabled } = useSubmit(checkIn, {
+    successMessage: t('visits.checkedIn'),
+    onSuccess: onClose,
+  });
+  return (
+    <ConfirmSheet
+      isOpen
+      onClose={onClose}
+      title={t('earlyCheckIn.title')}
+      message={t('earlyCheckIn.message', {
+        duration: formatDuration(getMinutesUntilWindow(visit, timeContext)),
+      })}
+      confirmLabel={t('earlyCheckIn.confirm')}
+      isLoading={isSubmitting}
+      isConfirmDisabled={isDisabled}
+      onConfirm={submit}
+    />
+  );
+}
