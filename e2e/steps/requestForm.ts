@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 /** In the bundled data, and within the radius of `createProvider`'s default base. */
-export const LISTED_ADDRESS = 'ADDR';
+export const LISTED_ADDRESS = '1707 6th Street Northwest, Washington, DC 20001';
 
 interface RequestFields {
   patientName?: string;

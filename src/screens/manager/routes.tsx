@@ -6,9 +6,6 @@ import { usePrefetchMonitor } from './monitor/useMonitor';
 
 export type ManagerParamList = {
   RequestDetail: { requestId: string };
-  NewRequest: { copyFromRequestId?: string } | undefined;
-  EditRequest: { requestId: string };
-  ReopenRequest: { requestId: string };
   RecordDetail: { recordId: string };
   InvitePeople: undefined;
 };

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode, useLazyGetRequestQuery, type VisitDetail } from '../../api';
+import { api, hasErrorCode, type VisitDetail } from '../../api';
 import { Notice } from '../../components';
 import { useDiscardGuard, useSession } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
@@ -21,7 +21,7 @@ export function EditRequestForm({ request }: EditRequestFormProps) {
   const { t } = useTranslation('requestForm');
   const navigation = useAppNavigation();
   const { phoneRegion } = useSession().organisation;
-  const [fetchRequest] = useLazyGetRequestQuery();
+  const [fetchRequest] = api.endpoints.getRequest.useLazyQuery();
   const [base, setBase] = useState({ request, isRebased: false });
   const baseValues = getRequestValues(base.request, phoneRegion);
   const form = useRequestForm(baseValues, base.request.windowStart);
@@ -59,7 +59,9 @@ export function EditRequestForm({ request }: EditRequestFormProps) {
       submitLabel={t('edit.submit')}
       submission={submission}
     >
-      {!request.canEdit && <Notice tone="warning" icon={TriangleAlert} message={t('edit.locked')} />}
+      {!request.canEdit && (
+        <Notice tone="warning" icon={TriangleAlert} message={t('edit.locked')} />
+      )}
       {request.canEdit && base.isRebased && (
         <Notice tone="warning" icon={TriangleAlert} message={t('edit.rebased')} />
       )}

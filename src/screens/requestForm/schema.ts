@@ -105,7 +105,10 @@ export function createRequestSchema(
         .string()
         .trim()
         .min(1, t('requestForm:errors.phoneRequired'))
-        .refine((text) => parsePhone(text, rules.phoneRegion), t('requestForm:errors.phoneInvalid')),
+        .refine(
+          (text) => parsePhone(text, rules.phoneRegion),
+          t('requestForm:errors.phoneInvalid'),
+        ),
       address: z
         .custom<AddressValue>()
         .refine(({ text }) => text.trim(), t('requestForm:errors.addressRequired'))

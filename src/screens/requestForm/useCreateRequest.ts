@@ -1,11 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  hasErrorCode,
-  useCreateRequestMutation,
-  useCreateSeriesMutation,
-} from '../../api';
+import { hasErrorCode, useCreateRequestMutation, useCreateSeriesMutation } from '../../api';
 import { useFormSubmit, useTimeContext } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import { formatDateTime, joinDetails } from '../../utils';

@@ -57,7 +57,10 @@ export function moveWindow(window: VisitWindow, windowStart: string): VisitWindo
 }
 
 /** The same local time as `window`, on the first later day that leaves the minimum lead time. */
-export function getNextOccurrence(window: VisitWindow, { timezone, now }: TimeContext): VisitWindow {
+export function getNextOccurrence(
+  window: VisitWindow,
+  { timezone, now }: TimeContext,
+): VisitWindow {
   const start = toZonedDateTime(window.windowStart, timezone);
   const earliest = toZonedDateTime(now, timezone).plus({ minutes: MIN_LEAD_MINUTES });
   const days = Math.max(1, Math.ceil(earliest.diff(start, 'days').days));

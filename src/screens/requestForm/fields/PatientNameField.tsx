@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
 import { AutocompleteField } from '../../../components';
 import { useCachedQuery, useDebouncedValue, useIsOnline, useSession } from '../../../hooks';
-import { formatPhone, joinDetails } from '../../../utils';
+import { formatPhone } from '../../../utils';
 import { getPatientValues } from '../formValues';
 import type { RequestFormValues } from '../schema';
 import { useSetValues } from '../useSetValues';
@@ -45,7 +45,7 @@ export function PatientNameField({ hasSuggestions }: PatientNameFieldProps) {
       suggestions={data?.items ?? []}
       getLabel={(patient) => patient.patientName}
       getDescription={(patient) =>
-        joinDetails(patient.address, formatPhone(patient.patientPhone, phoneRegion))
+        `${patient.address}\n${formatPhone(patient.patientPhone, phoneRegion)}`
       }
       onSelect={(patient) => setValues(getPatientValues(patient, phoneRegion))}
     />

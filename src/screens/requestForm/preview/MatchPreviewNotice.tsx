@@ -55,9 +55,11 @@ export function MatchPreviewNotice({ input, isSeries = false }: MatchPreviewNoti
           title={t(`match.${subject}.none`)}
           message={describeExclusions(data.exclusionCounts, input.providerType)}
         >
-          {data.suggestedStarts.length > 0 && (
-            <SuggestedStarts starts={data.suggestedStarts} requestedStart={input.windowStart} />
-          )}
+          <SuggestedStarts
+            starts={data.suggestedStarts}
+            requestedStart={input.windowStart}
+            isSeries={isSeries}
+          />
         </Notice>
       )}
     </View>
