@@ -16,7 +16,10 @@ import type { RequestFormParamList } from '../screens/requestForm/routes';
 
 export type HomeListName = 'monitor' | 'open' | 'visits' | 'records' | 'reports' | 'team';
 
-export type RootParamList = { Home: { list?: HomeListName } | undefined } & AccountParamList &
+/** `previewRequestId` opens that request's preview over the `open` list. */
+type HomeParams = { list?: HomeListName; previewRequestId?: string };
+
+export type RootParamList = { Home: HomeParams | undefined } & AccountParamList &
   AdminParamList &
   AuthParamList &
   ManagerParamList &
