@@ -44,6 +44,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["accounts"],
       }),
+      getSignUpOptions: build.query<
+        GetSignUpOptionsApiResponse,
+        GetSignUpOptionsApiArg
+      >({
+        query: () => ({ url: `/auth/sign-up-options` }),
+        providesTags: ["accounts"],
+      }),
       signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
         query: (queryArg) => ({
           url: `/auth/signup`,
@@ -60,17 +67,16 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["accounts"],
       }),
-      previewInvite: build.mutation<
-        PreviewInviteApiResponse,
-        PreviewInviteApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/auth/invite-preview`,
-          method: "POST",
-          body: queryArg.inviteLookupInput,
-        }),
-        invalidatesTags: ["accounts"],
-      }),
+      previewInvite: build.query<PreviewInviteApiResponse, PreviewInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/auth/invite-preview`,
+            method: "POST",
+            body: queryArg.inviteLookupInput,
+          }),
+          providesTags: ["accounts"],
+        },
+      ),
       acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>(
         {
           query: (queryArg) => ({
@@ -790,6 +796,9 @@ export type ResetPasswordApiResponse =
 export type ResetPasswordApiArg = {
   resetPasswordInput: ResetPasswordInput;
 };
+export type GetSignUpOptionsApiResponse =
+  /** status 200 Successful Response */ SignUpOptions;
+export type GetSignUpOptionsApiArg = void;
 export type SignUpApiResponse =
   /** status 201 Successful Response */ SignedInAccount;
 export type SignUpApiArg = {
@@ -1218,6 +1227,18 @@ export type SignedInAccount = {
 export type ResetPasswordInput = {
   resetToken: string;
   newPassword: string;
+};
+export type TimezoneOption = {
+  name: string;
+  countryName: string;
+};
+export type CountryOption = {
+  code: string;
+  name: string;
+};
+export type SignUpOptions = {
+  timezones: TimezoneOption[];
+  countries: CountryOption[];
 };
 export type SignUpInput = {
   email: string;
@@ -2146,9 +2167,10 @@ export const {
   useGetHealthQuery,
   useRequestPasswordResetMutation,
   useResetPasswordMutation,
+  useGetSignUpOptionsQuery,
   useSignUpMutation,
   useSignInMutation,
-  usePreviewInviteMutation,
+  usePreviewInviteQuery,
   useAcceptInviteMutation,
   useDescribeLiveSocketQuery,
   useChangePasswordMutation,

@@ -142,9 +142,13 @@ export function formatDuration(totalMinutes: number): string {
     : i18next.t('time.hoursAndMinutes', { hours, minutes });
 }
 
+/** "New York" for America/New_York */
+export function getTimezoneCity(timezone: string): string {
+  return timezone.slice(timezone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+}
+
 /** "Eastern Time" or "London time". Hermes cannot name timezones, so the names are translations. */
 export function formatTimezone(timezone: string): string {
   const names: Partial<Record<string, string>> = i18next.t('timezones', { returnObjects: true });
-  const city = timezone.slice(timezone.lastIndexOf('/') + 1).replace(/_/g, ' ');
-  return names[timezone] ?? i18next.t('time.cityTime', { city });
+  return names[timezone] ?? i18next.t('time.cityTime', { city: getTimezoneCity(timezone) });
 }

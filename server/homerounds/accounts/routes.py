@@ -15,6 +15,7 @@ from homerounds.accounts.schemas import (
     SignUpInput,
 )
 from homerounds.accounts.sessions import end_session, end_user_sessions
+from homerounds.accounts.sign_up_options import SignUpOptions, load_sign_up_options
 from homerounds.dependencies import Context, Now, ReadSession, Transaction
 from homerounds.errors import ForbiddenError
 from homerounds.throttling.dependencies import ClientAddress
@@ -26,6 +27,11 @@ public_router.include_router(password_routes.public_router)
 public_router.include_router(landing_routes.router)
 router = APIRouter(tags=["accounts"])
 router.include_router(password_routes.router)
+
+
+@public_router.get("/auth/sign-up-options")
+async def get_sign_up_options() -> SignUpOptions:
+    return load_sign_up_options()
 
 
 @public_router.post("/auth/signup", status_code=status.HTTP_201_CREATED)

@@ -5,3 +5,4 @@ export { DateTimeField } from './DateTimeField';
 export { InlineQueryView } from './InlineQueryView';
 export { MarkMissedSheet } from './MarkMissedSheet';
 export { QueryView } from './QueryView';
+export { SubmitScreen } from './SubmitScreen';

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  Avatar,
+  ListGroup,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  Section,
+} from '../../components';
+import { useSession } from '../../hooks';
+import type { ScreenProps } from '../../navigation';
+import { sizes } from '../../theme';
+import { joinDetails } from '../../utils';
+import { OrganisationSection } from '../admin/OrganisationSection';
+import { TransferRequestsRow } from '../admin/TransferRequestsRow';
+import { ConnectionBanner } from '../common';
+import { SecuritySection } from './SecuritySection';
+import { SignOutButton } from './SignOutButton';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const { t } = useTranslation(['account', 'common']);
+  const { user, organisation } = useSession();
+  const roleLabel = t(`common:roles.${user.isAdmin ? 'admin' : user.role}`);
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('settings.title')} onBack={() => navigation.goBack()} />}
+      banner={<ConnectionBanner />}
+    >
+      <ScrollContent>
+        <ListGroup>
+          <ListRow
+            leading={<Avatar name={user.displayName} variant="filled" size={sizes.button} />}
+            title={user.displayName}
+            subtitle={`${user.email ?? ''}\n${joinDetails(roleLabel, organisation.name)}`}
+            onPress={() => navigation.navigate('AccountDetails')}
+          />
+        </ListGroup>
+        {user.role === 'case_manager' && (
+          <Section title={t('settings.work')}>
+            <ListGroup>
+              <TransferRequestsRow owner={user} />
+            </ListGroup>
+          </Section>
+        )}
+        {user.isAdmin && <OrganisationSection />}
+        <SecuritySection />
+        <SignOutButton />
+      </ScrollContent>
+    </Screen>
+  );
+}

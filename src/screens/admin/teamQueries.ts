@@ -1,0 +1,75 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+
+import { api, type InviteOutput, type Page, type TeamMember, type TeamSection } from '../../api';
+import { type PagedQueryState, type QueryState, useCachedQuery, usePagedQuery } from '../../hooks';
+
+/** The server refuses a longer `q`. */
+export const MAX_SEARCH_LENGTH = 120;
+
+export type TeamGroupName = TeamSection | 'invited';
+export type TeamEntry = TeamMember | InviteOutput;
+
+export interface TeamGroup {
+  name: TeamGroupName;
+  /** The first page. */
+  entries: TeamEntry[];
+  totalCount: number;
+}
+
+export interface TeamOverview {
+  groups: TeamGroup[];
+  memberCount: number;
+}
+
+/** One query for each group, so that a long group cannot hide the groups after it. */
+export function useTeamOverview(q: string, isPolled = true): QueryState<TeamOverview> {
+  const options = { isPersisted: q === '', isPolled };
+  const { listTeam, listInvites } = api.endpoints;
+  const unverified = useCachedQuery(listTeam, { q, section: 'skills_to_verify' }, options);
+  const providers = useCachedQuery(listTeam, { q, section: 'providers' }, options);
+  const managers = useCachedQuery(listTeam, { q, section: 'case_managers' }, options);
+  const invites = useCachedQuery(listInvites, { q }, options);
+  const queries = [unverified, providers, managers, invites];
+
+  function buildOverview(): TeamOverview | undefined {
+    if (!unverified.data || !providers.data || !managers.data || !invites.data) {
+      return undefined;
+    }
+    const { skillsToVerify = 0 } = unverified.data.sectionCounts;
+    const { providers: providerCount = 0 } = providers.data.sectionCounts;
+    const { caseManagers = 0 } = managers.data.sectionCounts;
+    const groups: TeamGroup[] = [
+      { name: 'skills_to_verify', entries: unverified.data.items, totalCount: skillsToVerify },
+      { name: 'providers', entries: providers.data.items, totalCount: providerCount },
+      { name: 'case_managers', entries: managers.data.items, totalCount: caseManagers },
+      { name: 'invited', entries: invites.data.items, totalCount: invites.data.totalCount },
+    ];
+    return {
+      groups: groups.filter(({ entries }) => entries.length > 0),
+      memberCount: managers.data.totalCount,
+    };
+  }
+
+  return {
+    data: buildOverview(),
+    error: queries.find(({ error }) => error !== undefined)?.error,
+    isLoading: queries.some(({ isLoading }) => isLoading),
+    isRefreshing: queries.some(({ isRefreshing }) => isRefreshing),
+    refresh: () => queries.forEach(({ refresh }) => refresh()),
+    updatedAt: providers.updatedAt,
+  };
+}
+
+export function usePrefetchTeam(): void {
+  useTeamOverview('', false);
+}
+
+/** Not polled, because a refetch reloads every loaded page. Live events keep it current. */
+export function useTeamGroup(name: TeamGroupName, q: string): PagedQueryState<Page<TeamEntry>> {
+  const options = { isPersisted: q === '', isPolled: false };
+  const { listTeam, listInvites } = api.endpoints;
+  const isInvited = name === 'invited';
+  const members = usePagedQuery(listTeam, isInvited ? skipToken : { q, section: name }, options);
+  const invites = usePagedQuery(listInvites, isInvited ? { q } : skipToken, options);
+  return isInvited ? invites : members;
+}
