@@ -1,3 +1,5 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -16,6 +18,7 @@ import { joinDetails } from '../../utils';
 import { OrganisationSection } from '../admin/OrganisationSection';
 import { TransferRequestsRow } from '../admin/TransferRequestsRow';
 import { ConnectionBanner } from '../common';
+import { NotificationPreferences } from '../notifications/NotificationPreferences';
 import { SecuritySection } from './SecuritySection';
 import { SignOutButton } from './SignOutButton';
 
@@ -45,6 +48,25 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             </ListGroup>
           </Section>
         )}
+        {user.role === 'provider' && (
+          <Section title={t('settings.work')}>
+            <ListGroup>
+              <ListRow
+                icon={Stethoscope}
+                title={t('settings.providerProfile')}
+                subtitle={t('settings.providerProfileHelp')}
+                onPress={() => navigation.navigate('ProviderProfile')}
+              />
+              <ListRow
+                icon={CalendarOff}
+                title={t('settings.timeOff')}
+                subtitle={t('settings.timeOffHelp')}
+                onPress={() => navigation.navigate('TimeOff')}
+              />
+            </ListGroup>
+          </Section>
+        )}
+        <NotificationPreferences />
         {user.isAdmin && <OrganisationSection />}
         <SecuritySection />
         <SignOutButton />

@@ -5,14 +5,13 @@ import { CloseAccountScreen } from './CloseAccountScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 export type AccountParamList = {
-  ProfileSetup: undefined;
   Settings: undefined;
   AccountDetails: undefined;
   ChangePassword: undefined;
   CloseAccount: undefined;
 };
 
-const SIGNED_IN_AUDIENCES: Audience[] = ['newProvider', 'provider', 'manager'];
+const SIGNED_IN_AUDIENCES: Audience[] = ['provider', 'manager'];
 
 export const accountRoutes: AreaRoutes<AccountParamList> = {
   screens: {

@@ -19,7 +19,8 @@ export function AdminFlagRow({ member }: AdminFlagRowProps) {
   const { submit, isSubmitting, isDisabled } = useSubmit(
     (isAdmin: boolean) => setAdminFlag({ userId: member.id, adminFlagInput: { isAdmin } }).unwrap(),
     {
-      successMessage: ({ isAdmin }) => t(`adminFlag.${isAdmin ? 'grant' : 'revoke'}.done`, { name }),
+      successMessage: ({ isAdmin }) =>
+        t(`adminFlag.${isAdmin ? 'grant' : 'revoke'}.done`, { name }),
       onSuccess: () => setPendingChange(null),
     },
   );

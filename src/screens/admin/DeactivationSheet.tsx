@@ -39,7 +39,12 @@ export function DeactivationSheet({
       { key: 'expiredInvites', icon: MailX, count: preview.pendingInviteCount },
     ] as const
   ).filter(({ count }) => count > 0);
-  const sheetProps = { ...props, isOpen: true, isDestructive: true, isLoading: submission.isSubmitting };
+  const sheetProps = {
+    ...props,
+    isOpen: true,
+    isDestructive: true,
+    isLoading: submission.isSubmitting,
+  };
 
   const summary = (
     <Card>

@@ -37,7 +37,9 @@ export function InviteResults({ results, onInviteMore }: InviteResultsProps) {
   );
   const sent = results.filter(({ status }) => status === 'invited');
   const skipped = results.filter(({ status }) => status !== 'invited');
-  const invalidEmails = results.filter(({ status }) => status === 'invalid').map(({ email }) => email);
+  const invalidEmails = results
+    .filter(({ status }) => status === 'invalid')
+    .map(({ email }) => email);
 
   const summary = (
     <View style={styles.summary}>

@@ -3,7 +3,15 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 
 import type { TeamMemberDetail } from '../../api';
-import { Avatar, Card, DetailRow, Divider, IconButton, openLink, SummaryRow } from '../../components';
+import {
+  Avatar,
+  Card,
+  DetailRow,
+  Divider,
+  IconButton,
+  openLink,
+  SummaryRow,
+} from '../../components';
 import { useSession, useTimeContext } from '../../hooks';
 import { buildPhoneUrl, formatDate, formatPhone, joinDetails } from '../../utils';
 import { MemberBadge } from './MemberBadge';

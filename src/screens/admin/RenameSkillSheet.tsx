@@ -11,7 +11,10 @@ type RenameSkillSheetProps = { skill: string; onClose: () => void };
 export function RenameSkillSheet({ skill, onClose }: RenameSkillSheetProps) {
   const { t } = useTranslation(['admin', 'common']);
   const { renameSkill } = useSkillList();
-  const form = useForm({ resolver: zodResolver(skillFormSchema), defaultValues: { skills: skill } });
+  const form = useForm({
+    resolver: zodResolver(skillFormSchema),
+    defaultValues: { skills: skill },
+  });
   const { isDirty } = form.formState;
   const { submit, isSubmitting, isDisabled } = useFormSubmit(
     form,

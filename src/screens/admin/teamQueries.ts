@@ -35,9 +35,9 @@ export function useTeamOverview(q: string, isPolled = true): QueryState<TeamOver
     if (!unverified.data || !providers.data || !managers.data || !invites.data) {
       return undefined;
     }
-    const { skillsToVerify = 0 } = unverified.data.sectionCounts;
-    const { providers: providerCount = 0 } = providers.data.sectionCounts;
-    const { caseManagers = 0 } = managers.data.sectionCounts;
+    const { skillsToVerify } = unverified.data.sectionCounts;
+    const { providers: providerCount } = providers.data.sectionCounts;
+    const { caseManagers } = managers.data.sectionCounts;
     const groups: TeamGroup[] = [
       { name: 'skills_to_verify', entries: unverified.data.items, totalCount: skillsToVerify },
       { name: 'providers', entries: providers.data.items, totalCount: providerCount },

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import { type BulkInviteResult, useCreateBulkInvitesMutation, useCreateInviteMutation } from '../../api';
+import {
+  type BulkInviteResult,
+  useCreateBulkInvitesMutation,
+  useCreateInviteMutation,
+} from '../../api';
 import { i18next } from '../../localization';
 
 export const INVITE_ROLES = ['provider', 'case_manager', 'admin', 'open'] as const;

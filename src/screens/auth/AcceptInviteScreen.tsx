@@ -15,7 +15,11 @@ export function AcceptInviteScreen({ navigation, route }: ScreenProps<'AcceptInv
   const setInviteToken = (token?: string): void => navigation.setParams({ inviteToken: token });
 
   return inviteToken ? (
-    <InviteLookup key={inviteToken} inviteToken={inviteToken} onEnterCode={() => setInviteToken()} />
+    <InviteLookup
+      key={inviteToken}
+      inviteToken={inviteToken}
+      onEnterCode={() => setInviteToken()}
+    />
   ) : (
     <InviteCodePrompt onValid={setInviteToken} />
   );

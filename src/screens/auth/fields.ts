@@ -23,7 +23,10 @@ export const newPasswordSchema = z
 /** The server finds the token in a pasted code, link or message. */
 export const linkTokenSchema = z.string().trim().min(1, i18next.t('auth:errors.codeRequired'));
 
-export function createNameSchema(requiredMessage: string, maxLength = MAX_NAME_LENGTH): z.ZodString {
+export function createNameSchema(
+  requiredMessage: string,
+  maxLength = MAX_NAME_LENGTH,
+): z.ZodString {
   return z
     .string()
     .trim()
