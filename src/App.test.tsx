@@ -43,7 +43,6 @@ describe('App', () => {
     ]);
     registerScreen(authRoutes, 'AcceptInvite', ['signedOut', 'manager']);
     registerScreen(authRoutes, 'ResetPassword', ['signedOut']);
-    registerScreen(accountRoutes, 'ProfileSetup', ['newProvider']);
     registerScreen(accountRoutes, 'Settings', ['manager']);
   });
 

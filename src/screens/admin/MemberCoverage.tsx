@@ -4,20 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { TeamMemberDetail } from '../../api';
 import { Card, DetailRow, Section } from '../../components';
-import { formatMinuteRange } from '../../utils';
-
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0] as const;
+import { formatRange, getDayRanges, WEEKDAYS } from '../provider/profile/availability';
 
 type MemberCoverageProps = { member: TeamMemberDetail };
 
 export function MemberCoverage({ member }: MemberCoverageProps) {
   const { t } = useTranslation(['admin', 'common']);
   const weekdaysByHours = new Map<string, string[]>();
-  for (const weekday of WEEKDAYS_FROM_MONDAY) {
-    const hours = member.availability
-      .filter((slot) => slot.weekday === weekday)
-      .map((slot) => formatMinuteRange(slot.startMinute, slot.endMinute))
-      .join(', ');
+  for (const weekday of WEEKDAYS) {
+    const hours = getDayRanges(member.availability, weekday).map(formatRange).join(', ');
     if (hours !== '') {
       const weekdayNames = weekdaysByHours.get(hours) ?? [];
       weekdaysByHours.set(hours, [...weekdayNames, t(`common:weekdaysShort.${weekday}`)]);

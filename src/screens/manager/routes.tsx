@@ -7,7 +7,6 @@ import { usePrefetchMonitor } from './monitor/useMonitor';
 export type ManagerParamList = {
   RequestDetail: { requestId: string };
   RecordDetail: { recordId: string };
-  InvitePeople: undefined;
 };
 
 export const managerRoutes: AreaRoutes<ManagerParamList> = {
