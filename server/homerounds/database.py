@@ -8,6 +8,13 @@ from sqlalchemy.orm import DeclarativeBase
 
 POOL_SIZE = 8
 CONNECT_TIMEOUT_SECONDS = 5
+# Without these libpq parameters, a connection to a host that has vanished hangs for minutes.
+KEEPALIVE_PARAMETERS = {
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 25_000,
+}
 
 
 class Base(DeclarativeBase):
@@ -44,9 +51,12 @@ def create_pooled_engine(database_url: str, *, isolation_level: str) -> AsyncEng
         isolation_level=isolation_level,
         pool_size=POOL_SIZE,
         max_overflow=0,
+        # Otherwise each pool fails its first calls after PostgreSQL restarts.
+        pool_pre_ping=True,
         # Statement parameters hold patient data, which must not reach a log through an exception.
         hide_parameters=True,
         connect_args={
+            **KEEPALIVE_PARAMETERS,
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             # JIT compilation takes longer than the matching queries that it would speed up.
             "options": "-c jit=off -c timezone=UTC",

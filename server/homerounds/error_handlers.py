@@ -11,7 +11,10 @@ from pydantic_core import ErrorDetails
 from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
 
+from homerounds.body_limit import BodyTooLargeError
+from homerounds.dependencies import get_context
 from homerounds.errors import ApiError, ErrorResponse, InvalidInputError, UnavailableError
+from homerounds.middleware import build_response_headers
 
 logger = logging.getLogger(__name__)
 
@@ -77,6 +80,11 @@ def register_error_handlers(app: FastAPI) -> None:
         body = ErrorResponse(message=error.detail, code=HTTPStatus(error.status_code).name.lower())
         return JSONResponse(body.model_dump(by_alias=True), error.status_code, error.headers)
 
+    @app.exception_handler(BodyTooLargeError)
+    async def handle_large_body(_request: Request, error: BodyTooLargeError) -> JSONResponse:
+        body = ErrorResponse(message=error.detail, code="body_too_large")
+        return JSONResponse(body.model_dump(by_alias=True), error.status_code)
+
     @app.exception_handler(database_errors.OperationalError)
     @app.exception_handler(database_errors.TimeoutError)
     async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
@@ -86,6 +94,10 @@ def register_error_handlers(app: FastAPI) -> None:
         )
 
     @app.exception_handler(Exception)
-    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+    async def handle_unexpected_error(request: Request, _error: Exception) -> JSONResponse:
         body = ErrorResponse(message="Something went wrong. Try again.", code="internal_error")
-        return JSONResponse(body.model_dump(by_alias=True), HTTPStatus.INTERNAL_SERVER_ERROR)
+        # Starlette calls this handler outside ResponseHeadersMiddleware.
+        headers = build_response_headers((await get_context(request)).clock)
+        return JSONResponse(
+            body.model_dump(by_alias=True), HTTPStatus.INTERNAL_SERVER_ERROR, headers
+        )

@@ -1,21 +1,29 @@
 import asyncio
+import logging
+import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from pydantic import ValidationError
 from pydantic.alias_generators import to_camel
+from uvicorn.config import STARTUP_FAILURE
 
+from homerounds.body_limit import BodyLimitMiddleware
 from homerounds.clock import Clock, SystemClock
 from homerounds.context import AppContext
 from homerounds.database import Database
 from homerounds.error_handlers import register_error_handlers
 from homerounds.jobs import run_scheduler
 from homerounds.live.listener import listen_for_events
+from homerounds.logs import configure_logging
 from homerounds.mail.mailer import Mailer, SmtpMailer
 from homerounds.middleware import ResponseHeadersMiddleware
 from homerounds.routes import router
 from homerounds.settings import Settings
+
+logger = logging.getLogger(__name__)
 
 
 @asynccontextmanager
@@ -43,10 +51,22 @@ def create_api() -> FastAPI:
     return app
 
 
+def load_settings() -> Settings:
+    """Read the settings, or exit with a line for each invalid one that omits its value."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        for item in error.errors():
+            logger.error("Invalid setting %s: %s", str(item["loc"][0]).upper(), item["msg"])
+    # After any other exit status, Uvicorn restarts the worker forever.
+    sys.exit(STARTUP_FAILURE)
+
+
 def create_app(
     settings: Settings | None = None, clock: Clock | None = None, mailer: Mailer | None = None
 ) -> FastAPI:
-    settings = settings or Settings()
+    configure_logging()
+    settings = settings or load_settings()
     context = AppContext(
         settings=settings,
         clock=clock or SystemClock(),
@@ -55,5 +75,6 @@ def create_app(
     )
     app = create_api()
     app.state.context = context
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(ResponseHeadersMiddleware, clock=context.clock)
     return app

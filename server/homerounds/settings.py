@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from pydantic import AnyUrl, Field, HttpUrl, SecretStr, UrlConstraints
+from pydantic import AfterValidator, AnyUrl, Field, HttpUrl, SecretStr, UrlConstraints
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_JWT_SECRET_LENGTH = 32
@@ -14,6 +14,14 @@ SmtpUrl = Annotated[
 ]
 
 
+def check_secret_length(secret: SecretStr) -> SecretStr:
+    if len(secret) < MIN_JWT_SECRET_LENGTH:
+        raise ValueError(
+            f"use at least {MIN_JWT_SECRET_LENGTH} characters, such as from `openssl rand -hex 32`"
+        )
+    return secret
+
+
 class DatabaseSettings(BaseSettings):
     """The only setting that the command-line tools need."""
 
@@ -24,7 +32,7 @@ class DatabaseSettings(BaseSettings):
 
 
 class Settings(DatabaseSettings):
-    jwt_secret: SecretStr = Field(min_length=MIN_JWT_SECRET_LENGTH)
+    jwt_secret: Annotated[SecretStr, AfterValidator(check_secret_length)]
     smtp_url: SmtpUrl
     email_from: str
     public_url: HttpUrl

@@ -8,7 +8,8 @@ from homerounds.accounts.sessions import Caller, authenticate_token
 from homerounds.dependencies import Context
 from homerounds.errors import ForbiddenError, UnauthenticatedError
 
-Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+bearer_scheme = HTTPBearer(auto_error=False)
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
 async def get_current_user(context: Context, credentials: Credentials) -> Caller:

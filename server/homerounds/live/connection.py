@@ -11,9 +11,15 @@ from homerounds.live.events import EventType
 from homerounds.live.schemas import LiveSignal, LiveTokenInput, ServerMessage, SignalType
 
 TOKEN_TIMEOUT_SECONDS = 10
+# In characters. Uvicorn's --ws-max-size limits the bytes that are buffered before this check.
+MAX_MESSAGE_LENGTH = 4096
 HEARTBEAT_INTERVAL_SECONDS = 20
 # A session may have ended unseen before a ready or a resync, so those check the token too.
 REAUTHENTICATION_TYPES = {EventType.SESSIONS_ENDED, SignalType.READY, SignalType.RESYNC}
+
+
+class MessageTooLargeError(Exception):
+    """The client sent a message longer than MAX_MESSAGE_LENGTH."""
 
 
 async def serve_socket(websocket: WebSocket, context: AppContext) -> None:
@@ -35,6 +41,8 @@ async def receive_text(websocket: WebSocket) -> str:
     message = await websocket.receive()
     if message["type"] == "websocket.disconnect":
         raise WebSocketDisconnect(message["code"])
+    if len(message.get("text") or message.get("bytes") or "") > MAX_MESSAGE_LENGTH:
+        raise MessageTooLargeError
     return message.get("text") or ""
 
 

@@ -4,10 +4,11 @@ import asyncio
 import logging
 
 import psycopg
+from psycopg.conninfo import make_conninfo
 from pydantic import ValidationError
 
 from homerounds.context import AppContext
-from homerounds.database import CONNECT_TIMEOUT_SECONDS, build_engine_url
+from homerounds.database import CONNECT_TIMEOUT_SECONDS, KEEPALIVE_PARAMETERS, build_engine_url
 from homerounds.live.broker import EventBroker
 from homerounds.live.events import CHANNEL, AddressedEvent
 
@@ -31,13 +32,9 @@ async def listen_for_events(context: AppContext) -> None:
 
 async def dispatch_notifies(database_url: str, broker: EventBroker) -> None:
     async with await psycopg.AsyncConnection.connect(
-        database_url,
+        make_conninfo(database_url, **KEEPALIVE_PARAMETERS),
         autocommit=True,
         connect_timeout=CONNECT_TIMEOUT_SECONDS,
-        # The connection only reads, so without keepalives a dead peer goes unnoticed.
-        keepalives_idle=10,
-        keepalives_interval=5,
-        keepalives_count=3,
     ) as connection:
         await connection.execute(f"LISTEN {CHANNEL}")
         broker.broadcast_resync()

@@ -7,7 +7,7 @@ from sqlalchemy import exc as database_errors
 from homerounds.accounts.sessions import AccountDisabledError, SessionEndedError
 from homerounds.dependencies import Context
 from homerounds.errors import ErrorResponse
-from homerounds.live.connection import serve_socket
+from homerounds.live.connection import MessageTooLargeError, serve_socket
 from homerounds.live.schemas import CloseCode, LiveMessage
 
 router = APIRouter(tags=["live"])
@@ -38,6 +38,8 @@ async def stream_events(websocket: WebSocket, context: Context) -> None:
     except* AccountDisabledError:
         reason = AccountDisabledError().body.message
         await close_socket(websocket, CloseCode.ACCOUNT_DISABLED, reason)
+    except* MessageTooLargeError:
+        await close_socket(websocket, status.WS_1009_MESSAGE_TOO_BIG, "Message too large")
     except* (TimeoutError, ValidationError):
         await close_socket(websocket, status.WS_1008_POLICY_VIOLATION, "Expected {token}")
     except* (database_errors.OperationalError, database_errors.TimeoutError):

@@ -20,7 +20,7 @@ class Mailer(Protocol):
 
 
 class SmtpMailer:
-    """Sends through SMTP_URL. smtps and smtp+starttls require TLS with a valid certificate."""
+    """Sends through SMTP_URL. Only an smtp:// URL without credentials may go without TLS."""
 
     def __init__(self, settings: Settings) -> None:
         self.settings = settings
@@ -35,6 +35,10 @@ class SmtpMailer:
         message["Message-ID"] = make_msgid(domain=self.settings.public_url.host)
         message.set_content(body)
         url = self.settings.smtp_url
+        has_credentials = bool(url.username or url.password)
+        requires_starttls = url.scheme == "smtp+starttls" or (
+            url.scheme == "smtp" and has_credentials
+        )
         try:
             await aiosmtplib.send(
                 message,
@@ -44,7 +48,7 @@ class SmtpMailer:
                 password=url.password and unquote(url.password),
                 use_tls=url.scheme == "smtps",
                 # None upgrades to verified TLS whenever the server offers it.
-                start_tls=True if url.scheme == "smtp+starttls" else None,
+                start_tls=True if requires_starttls else None,
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
         except (aiosmtplib.SMTPException, OSError) as error:

@@ -56,7 +56,7 @@ async def record_failed_attempt(
     session: AsyncSession, *, email: OutboxEmail, error: MailDeliveryError, now: datetime
 ) -> None:
     email.attempt_count += 1
-    logger.warning("E-mail %s failed on attempt %d: %s", email.id, email.attempt_count, error)
+    logger.warning("E-mail %s failed on attempt %d: %s", email.id, email.attempt_count, str(error))
     if now - email.created_at >= MAX_EMAIL_AGE:
         await session.delete(email)
     else:

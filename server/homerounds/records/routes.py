@@ -19,6 +19,7 @@ from homerounds.records.schemas import (
     RecordPage,
     RecordReplyInput,
 )
+from homerounds.records.upload_route import PhotoUploadRoute
 
 router = APIRouter(prefix="/records", tags=["records"])
 
@@ -96,7 +97,6 @@ async def decline_record(
     return await queries.get_record(session, caller=caller, record_id=record_id, now=now)
 
 
-@router.post("/{recordId}/attachments")
 async def upload_attachments(
     record_id: RecordId,
     files: list[UploadFile],
@@ -113,6 +113,14 @@ async def upload_attachments(
         record = await service.lock_record(session, caller=caller, record_id=record_id)
         await attachments.add_attachments(session, record=record, photos=photos, now=now)
         return await queries.get_record(session, caller=caller, record_id=record_id, now=now)
+
+
+router.add_api_route(
+    "/{recordId}/attachments",
+    upload_attachments,
+    methods=["POST"],
+    route_class_override=PhotoUploadRoute,
+)
 
 
 @router.get(

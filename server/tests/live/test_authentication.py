@@ -28,6 +28,15 @@ async def test_invalid_first_message_closes_the_socket(live_url, first_message, 
         assert await receive_close_code(websocket) == expected_code
 
 
+@pytest.mark.parametrize("character", ["a", b"a"])
+async def test_oversized_message_closes_the_socket(open_socket, nurse, character):
+    websocket = await open_socket(nurse)
+
+    await websocket.send(character * (connection.MAX_MESSAGE_LENGTH + 1))
+
+    assert await receive_close_code(websocket) == 1009
+
+
 async def test_socket_without_a_token_times_out(monkeypatch, live_url):
     monkeypatch.setattr(connection, "TOKEN_TIMEOUT_SECONDS", 0)
 
