@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, opacities, radii, sizes, spacing } from '../theme';
 import { ThemedText } from './ThemedText';
@@ -16,6 +16,8 @@ type ChipProps = {
   role?: 'button' | 'radio' | 'checkbox';
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
+  /** Shows a spinner in place of `icon`. */
+  isLoading?: boolean;
   disabled?: boolean;
   'aria-label'?: string;
 };
@@ -27,6 +29,7 @@ export function Chip({
   role = 'button',
   icon: Icon,
   trailingIcon: TrailingIcon,
+  isLoading = false,
   disabled = false,
   'aria-label': accessibleName = label,
 }: ChipProps) {
@@ -36,12 +39,14 @@ export function Chip({
       role={role}
       aria-label={accessibleName}
       aria-checked={role === 'button' ? undefined : isSelected}
+      aria-busy={isLoading}
       disabled={disabled}
       onPress={() => onPress()}
       style={[styles.target, disabled && styles.disabled]}
     >
       <View style={[styles.pill, isSelected && styles.selected]}>
-        {Icon && <Icon size={sizes.iconSmall} color={colors[color]} />}
+        {isLoading && <ActivityIndicator color={colors[color]} />}
+        {Icon && !isLoading && <Icon size={sizes.iconSmall} color={colors[color]} />}
         <ThemedText variant="secondaryStrong" color={color} style={styles.label}>
           {label}
         </ThemedText>

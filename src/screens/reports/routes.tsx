@@ -1,8 +1,20 @@
+import { i18next } from '../../localization';
 import type { AreaRoutes } from '../../navigation/types';
+import { Reports } from './Reports';
+import { usePrefetchReport } from './useReport';
 
 export type ReportsParamList = object;
 
 export const reportsRoutes: AreaRoutes<ReportsParamList> = {
   screens: {},
-  homeLists: [],
+  homeLists: [
+    {
+      name: 'reports',
+      audience: 'manager',
+      component: Reports,
+      getLabel: () => i18next.t('reports:title'),
+      getTitle: () => i18next.t('reports:title'),
+      usePrefetch: usePrefetchReport,
+    },
+  ],
 };
