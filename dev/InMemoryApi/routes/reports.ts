@@ -1,3 +1,13 @@
+import type { Report } from '../../../src/api';
+import { createReport } from '../fixtures/reports';
 import type { RegisterRoutes } from '../SessionRouter';
 
-export const registerReportsRoutes: RegisterRoutes<object> = () => ({});
+interface ReportsData {
+  report: Report;
+}
+
+export const registerReportsRoutes: RegisterRoutes<ReportsData> = (router) => {
+  const data: ReportsData = { report: createReport() };
+  router.on<Report>('GET /reports', () => data.report);
+  return data;
+};

@@ -4,5 +4,6 @@ export { ConnectionBanner } from './ConnectionBanner';
 export { DateTimeField } from './DateTimeField';
 export { InlineQueryView } from './InlineQueryView';
 export { MarkMissedSheet } from './MarkMissedSheet';
+export { PROVIDER_TYPES, WEEKDAYS } from './options';
 export { QueryView } from './QueryView';
 export { SubmitScreen } from './SubmitScreen';

@@ -57,7 +57,7 @@ export function NewRequestForm({ draftKey, initialValues, onReset }: NewRequestF
         isDestructive
         title={t('draft.discardTitle')}
         message={t('draft.discardMessage')}
-        confirmLabel={t('draft.discard')}
+        confirmLabel={t('draft.confirmDiscard')}
         onConfirm={discardDraft}
         onClose={() => setIsDiscarding(false)}
       />

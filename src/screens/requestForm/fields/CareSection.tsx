@@ -1,12 +1,10 @@
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { ProviderType } from '../../../api';
 import { Card, MultiSelectField, Section, SelectField } from '../../../components';
 import { useSession } from '../../../hooks';
+import { PROVIDER_TYPES } from '../../common';
 import type { RequestFormValues } from '../schema';
-
-const PROVIDER_TYPES: ProviderType[] = ['nurse', 'doctor', 'physical_therapist', 'other'];
 
 export function CareSection() {
   const { t } = useTranslation(['requestForm', 'common']);

@@ -6,12 +6,11 @@ import { ChipGroup, Divider, Field, Stepper, SwitchRow } from '../../../componen
 import { useSession } from '../../../hooks';
 import { spacing } from '../../../theme';
 import { toZonedDateTime } from '../../../utils';
+import { WEEKDAYS } from '../../common';
 import { SeriesDates } from '../preview/SeriesDates';
 import type { RequestFormValues } from '../schema';
 import { useSetValues } from '../useSetValues';
 
-/** In display order; 0 is Sunday. */
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0] as const;
 const MAX_WEEK_COUNT = 60;
 
 export function RepeatFields() {
