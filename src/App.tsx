@@ -4,6 +4,7 @@ import { AppProviders } from './AppProviders';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ErrorBoundary } from './screens/common/ErrorBoundary';
 import { PrivacyCover } from './screens/common/PrivacyCover';
+import { PushListener } from './screens/notifications/PushListener';
 import type { Services } from './services';
 
 type AppProps = { services: Services };
@@ -16,6 +17,7 @@ export function App({ services }: AppProps) {
         <ErrorBoundary>
           <RootNavigator />
         </ErrorBoundary>
+        <PushListener />
       </AppProviders>
       <PrivacyCover />
     </>

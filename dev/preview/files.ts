@@ -23,6 +23,10 @@ export const photoPicker: PhotoPicker = {
         resolve({ status: 'picked', photos: [...(input.files ?? [])].map(toPickedPhoto) });
       input.click();
     }),
+  releasePhoto({ uri }) {
+    URL.revokeObjectURL(uri);
+    return Promise.resolve();
+  },
 };
 
 export const fileSharing: FileSharing = {

@@ -1,4 +1,5 @@
 export { api, type Page } from './api';
+export { useGetPhotoDataUriQuery, useUploadPhotoMutation } from './attachments';
 export { checkConnection } from './connection';
 export { type ApiError, hasErrorCode, type Refusal, toApiError } from './errors';
 export * from './generated';

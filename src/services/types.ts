@@ -51,6 +51,8 @@ export type PhotoPickerResult =
 export interface PhotoPicker {
   /** Opens the photo library and scales the chosen photos down. `maxCount` must be at least 1. */
   pickPhotos(maxCount: number): Promise<PhotoPickerResult>;
+  /** Deletes the unencrypted copy that `pickPhotos` made. */
+  releasePhoto(photo: PickedPhoto): Promise<void>;
 }
 
 export interface Position {

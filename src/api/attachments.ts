@@ -1,0 +1,46 @@
+import type { PickedPhoto } from '../services';
+import { api } from './api';
+import type { RecordDetailRead } from './generated';
+
+/** Allows 5 MB to cross a slow mobile connection. */
+const TRANSFER_TIMEOUT_MS = 90_000;
+
+interface UploadPhotoArg {
+  recordId: string;
+  photo: PickedPhoto;
+  onProgress: (fraction: number) => void;
+}
+
+function readAsDataUri(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(new Error('FileReader could not read the attachment blob'));
+    reader.readAsDataURL(blob);
+  });
+}
+
+/** The generator handles neither multipart requests nor binary responses. */
+export const { useUploadPhotoMutation, useGetPhotoDataUriQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    uploadPhoto: build.mutation<RecordDetailRead, UploadPhotoArg>({
+      query: ({ recordId, photo, onProgress }) => {
+        const body = new FormData();
+        body.append('files', photo.formDataPart);
+        return {
+          url: `/records/${recordId}/attachments`,
+          method: 'POST',
+          body,
+          timeout: TRANSFER_TIMEOUT_MS,
+          onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+        };
+      },
+      invalidatesTags: ['records'],
+    }),
+    /** Given an HTTP URL, `Image` would keep the photo in its unencrypted disk cache. */
+    getPhotoDataUri: build.query<string, string>({
+      query: (url) => ({ url, responseType: 'blob', timeout: TRANSFER_TIMEOUT_MS }),
+      transformResponse: readAsDataUri,
+    }),
+  }),
+});
