@@ -33,7 +33,10 @@ export function createFakeServices(api: InMemoryApi): FakeServices {
     localNotifications: new FakeLocalNotifications(),
     deviceLocale: { getTimezone: () => 'America/New_York', getRegion: () => 'US' },
     dateTimePicker: FakeDateTimePicker,
-    photoPicker: { pickPhotos: jest.fn().mockResolvedValue({ status: 'cancelled' }), releasePhoto: jest.fn().mockResolvedValue(undefined) },
+    photoPicker: {
+      pickPhotos: jest.fn().mockResolvedValue({ status: 'cancelled' }),
+      releasePhoto: jest.fn().mockResolvedValue(undefined),
+    },
     geolocation: { getPosition: jest.fn().mockResolvedValue(null) },
     fileSharing: { shareDownload: jest.fn().mockResolvedValue({ status: 'shared' }) },
     externalApps: {

@@ -3,7 +3,6 @@ import type { FileSharing, PhotoPicker, PickedPhoto } from '../../src/services';
 function toPickedPhoto(file: File): PickedPhoto {
   return {
     uri: URL.createObjectURL(file),
-    fileName: file.name,
     sizeBytes: file.size,
     formDataPart: file,
   };

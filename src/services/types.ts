@@ -39,7 +39,6 @@ export interface DateTimePickerProps {
 export interface PickedPhoto {
   /** Local URI for an `Image` preview. */
   uri: string;
-  fileName: string;
   sizeBytes: number;
   /** The value to pass to `FormData.append`. */
   formDataPart: Blob | { uri: string; name: string; type: string };

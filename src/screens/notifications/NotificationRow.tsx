@@ -6,7 +6,7 @@ import type { NotificationItem } from '../../api';
 import { ListGroupItem, ThemedText, Touchable } from '../../components';
 import { useSubmit, useTimeContext } from '../../hooks';
 import { useAppDispatch } from '../../store';
-import { colors, radii, sizes, spacing, tones } from '../../theme';
+import { radii, sizes, spacing, tones } from '../../theme';
 import { formatTimestamp } from '../../utils';
 import { KIND_APPEARANCES } from './kindAppearances';
 import { markNotificationRead, openNotification } from './notificationThunks';

@@ -2,7 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen, ScreenHeader, SkeletonList, useContentPadding } from '../../components';
+import {
+  EmptyState,
+  Screen,
+  ScreenHeader,
+  SkeletonList,
+  useContentPadding,
+} from '../../components';
 import { useSession } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
 import { QueryView } from '../common';

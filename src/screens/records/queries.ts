@@ -1,4 +1,10 @@
-import { api, type RecordCounts, type RecordDetailRead, type RecordPage, type RecordStatus } from '../../api';
+import {
+  api,
+  type RecordCounts,
+  type RecordDetailRead,
+  type RecordPage,
+  type RecordStatus,
+} from '../../api';
 import { type PagedQueryState, useCachedQuery, usePagedQuery } from '../../hooks';
 import type { AppThunk } from '../../store';
 

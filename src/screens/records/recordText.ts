@@ -1,7 +1,13 @@
 import { t } from 'i18next';
 
 import type { RecordStatus, RecordSummary, RecordType } from '../../api';
-import { formatDate, formatTimestamp, formatWeekdayDate, getDayOffset, type TimeContext } from '../../utils';
+import {
+  formatDate,
+  formatTimestamp,
+  formatWeekdayDate,
+  getDayOffset,
+  type TimeContext,
+} from '../../utils';
 
 export function getDisplayStatus({ status, isOverdue }: RecordSummary): RecordStatus | 'overdue' {
   return isOverdue ? 'overdue' : status;

@@ -1,3 +1,4 @@
+import BlobUtil from 'react-native-blob-util';
 import { type Asset, launchImageLibrary } from 'react-native-image-picker';
 
 import type { PhotoPicker, PickedPhoto } from '../types';
@@ -10,7 +11,7 @@ function toPickedPhoto({
   fileSize = 0,
   type = 'image/jpeg',
 }: Asset): PickedPhoto {
-  return { uri, fileName, sizeBytes: fileSize, formDataPart: { uri, name: fileName, type } };
+  return { uri, sizeBytes: fileSize, formDataPart: { uri, name: fileName, type } };
 }
 
 export const photoPicker: PhotoPicker = {
@@ -30,4 +31,6 @@ export const photoPicker: PhotoPicker = {
       ? { status: 'picked', photos: assets.map(toPickedPhoto) }
       : { status: 'cancelled' };
   },
+  // The picker returns a `file://` copy in the app's temporary directory, never the original.
+  releasePhoto: ({ uri }) => BlobUtil.fs.unlink(uri.replace('file://', '')),
 };

@@ -19,7 +19,6 @@ export function RecordRequestCard({ record }: RecordRequestCardProps) {
   const navigation = useAppNavigation();
   const { user } = useSession();
   const timeContext = useTimeContext();
-  const visitRouteName = user.role === 'provider' ? 'VisitDetail' : 'RequestDetail';
 
   return (
     <Card>
@@ -36,12 +35,14 @@ export function RecordRequestCard({ record }: RecordRequestCardProps) {
           t('detail.requestedAt', { time: formatTimestamp(record.createdAt, timeContext) }),
         )}
       />
-      <Button
-        label={t('detail.openVisit')}
-        variant="secondary"
-        size="compact"
-        onPress={() => navigation.navigate(visitRouteName, { requestId: record.visitRequestId })}
-      />
+      {user.role === 'case_manager' && (
+        <Button
+          label={t('detail.openVisit')}
+          variant="secondary"
+          size="compact"
+          onPress={() => navigation.navigate('RequestDetail', { requestId: record.visitRequestId })}
+        />
+      )}
     </Card>
   );
 }

@@ -2,12 +2,21 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RecordDetailRead } from '../../../api';
-import { Button, ButtonRow, Card, FormScreen, FormTextField, ReasonSheet, showErrorToast } from '../../../components';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  FormScreen,
+  FormTextField,
+  ReasonSheet,
+  showErrorToast,
+} from '../../../components';
 import { useDiscardGuard } from '../../../hooks';
 import { ConnectionBanner } from '../../common';
 import { PhotoField } from '../photos/PhotoField';
 import { usePhotoUploads } from '../photos/usePhotoUploads';
 import { MAX_REPLY_LENGTH } from '../schemas';
+import { InsertVisitNoteButton } from './InsertVisitNoteButton';
 import { RecordRequestCard } from './RecordRequestCard';
 import { useReplyForm } from './useReplyForm';
 
@@ -50,7 +59,12 @@ export function ReplyForm({ record, header }: ReplyFormProps) {
   );
 
   return (
-    <FormScreen header={header} banner={<ConnectionBanner />} footer={footer} submitCount={form.formState.submitCount}>
+    <FormScreen
+      header={header}
+      banner={<ConnectionBanner />}
+      footer={footer}
+      submitCount={form.formState.submitCount}
+    >
       <RecordRequestCard record={record} />
       <Card>
         <FormTextField
@@ -62,7 +76,12 @@ export function ReplyForm({ record, header }: ReplyFormProps) {
           characterLimit={MAX_REPLY_LENGTH}
           multiline
         />
-        <PhotoField record={record} photoUploads={photoUploads} disabled={reply.isDisabled || reply.isSubmitting} />
+        <InsertVisitNoteButton requestId={record.visitRequestId} control={form.control} />
+        <PhotoField
+          record={record}
+          photoUploads={photoUploads}
+          disabled={reply.isDisabled || reply.isSubmitting}
+        />
       </Card>
       <ReasonSheet
         isOpen={isDeclining}

@@ -3,7 +3,11 @@ import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { type RecordDetailRead, useDeclineRecordMutation, useReplyToRecordMutation } from '../../../api';
+import {
+  type RecordDetailRead,
+  useDeclineRecordMutation,
+  useReplyToRecordMutation,
+} from '../../../api';
 import { useDraft, useFormSubmit, useSubmit } from '../../../hooks';
 import type { Submission } from '../../../hooks/useSubmit';
 import { useAppDispatch } from '../../../store';
@@ -30,7 +34,8 @@ export function useReplyForm({ id: recordId, attachmentIds }: RecordDetailRead):
   const [declineRecord] = useDeclineRecordMutation();
 
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: ({ values }) => saveDraft(values) }),
+    () =>
+      form.subscribe({ formState: { values: true }, callback: ({ values }) => saveDraft(values) }),
     [form, saveDraft],
   );
   useEffect(() => form.clearErrors(), [form, hasPhoto]);

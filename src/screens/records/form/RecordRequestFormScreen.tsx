@@ -1,7 +1,15 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, FormScreen, FormTextField, MultiSelectField, ScreenHeader, Section } from '../../../components';
+import {
+  Button,
+  Card,
+  FormScreen,
+  FormTextField,
+  MultiSelectField,
+  ScreenHeader,
+  Section,
+} from '../../../components';
 import type { ScreenProps } from '../../../navigation';
 import { ConnectionBanner, DateTimeField } from '../../common';
 import { VisitRecords } from '../../manager/detail/VisitRecords';
@@ -22,7 +30,12 @@ export function RecordRequestFormScreen({ navigation, route }: ScreenProps<'Reco
       banner={<ConnectionBanner />}
       submitCount={formState.submitCount}
       footer={
-        <Button label={t('form.submit')} onPress={submit} isLoading={isSubmitting} disabled={isDisabled} />
+        <Button
+          label={t('form.submit')}
+          onPress={submit}
+          isLoading={isSubmitting}
+          disabled={isDisabled}
+        />
       }
     >
       <VisitReference requestId={visitRequestId} />
@@ -34,7 +47,10 @@ export function RecordRequestFormScreen({ navigation, route }: ScreenProps<'Reco
             render={({ field, fieldState }) => (
               <MultiSelectField
                 label={t('form.recordTypes')}
-                options={RECORD_TYPES.map((value) => ({ value, label: t(`common:recordTypes.${value}`) }))}
+                options={RECORD_TYPES.map((value) => ({
+                  value,
+                  label: t(`common:recordTypes.${value}`),
+                }))}
                 value={field.value}
                 onChange={field.onChange}
                 error={fieldState.error?.message}

@@ -23,11 +23,18 @@ type PhotoFieldProps = {
 export function PhotoField({ record, photoUploads, disabled }: PhotoFieldProps) {
   const { t } = useTranslation('records');
   const dispatch = useAppDispatch();
-  const { uploads, problems, pickPhotos, retryUpload, discardUpload } = photoUploads;
+  const { uploads, rejectionCauses, pickPhotos, retryUpload, discardUpload } = photoUploads;
   const [removeAttachment] = useRemoveAttachmentMutation();
   const removal = useSubmit(
     (attachmentId: string) => removeAttachment({ recordId: record.id, attachmentId }).unwrap(),
     { onSuccess: (updatedRecord) => dispatch(cacheRecord(updatedRecord)) },
+  );
+
+  const rejectionMessages = [...new Set(rejectionCauses)].map((cause) =>
+    t('photos.rejected', {
+      cause,
+      count: rejectionCauses.filter((other) => other === cause).length,
+    }),
   );
 
   function removePhoto(index: number): void {
@@ -38,7 +45,11 @@ export function PhotoField({ record, photoUploads, disabled }: PhotoFieldProps) 
   }
 
   return (
-    <Field label={t('photos.label')} hint={t('photos.hint', PHOTO_LIMITS)} error={problems.join('\n') || undefined}>
+    <Field
+      label={t('photos.label')}
+      hint={t('photos.hint', PHOTO_LIMITS)}
+      error={rejectionMessages.join('\n') || undefined}
+    >
       <PhotoGallery urls={record.attachmentUrls} onRemove={disabled ? undefined : removePhoto}>
         {uploads.map((upload) => (
           <UploadTile

@@ -28,12 +28,17 @@ export function PhotoGallery({ urls, onRemove, children }: PhotoGalleryProps) {
             onPress={() => setViewedIndex(index)}
           />
           {onRemove && (
-            <RemovePhotoButton label={t('photos.remove', { number: index + 1 })} onPress={() => onRemove(index)} />
+            <RemovePhotoButton
+              label={t('photos.remove', { number: index + 1 })}
+              onPress={() => onRemove(index)}
+            />
           )}
         </View>
       ))}
       {children}
-      {viewedIndex !== null && <PhotoViewer urls={urls} index={viewedIndex} onIndexChange={setViewedIndex} />}
+      {viewedIndex !== null && (
+        <PhotoViewer urls={urls} index={viewedIndex} onIndexChange={setViewedIndex} />
+      )}
     </View>
   );
 }

@@ -15,11 +15,15 @@ type PhotoThumbnailProps = {
 
 export function PhotoThumbnail({ url, label, onPress }: PhotoThumbnailProps) {
   const { t } = useTranslation(['records', 'common']);
-  const { data: uri, isError, isFetching, refetch } = useGetPhotoDataUriQuery(url);
+  const { data: uri, isFetching, refetch } = useGetPhotoDataUriQuery(url);
 
-  if (uri === undefined && isError && !isFetching) {
+  if (uri === undefined && !isFetching) {
     return (
-      <Touchable aria-label={t('photos.retryLoad')} onPress={() => void refetch()} style={tileStyles.centered}>
+      <Touchable
+        aria-label={t('photos.retryLoad')}
+        onPress={() => void refetch()}
+        style={tileStyles.centered}
+      >
         <ImageOff size={sizes.iconLarge} color={colors.textMuted} />
         <ThemedText variant="caption" color="textMuted">
           {t('common:actions.retry')}

@@ -24,7 +24,11 @@ type PhotoViewerProps = {
 export function PhotoViewer({ urls, index, onIndexChange }: PhotoViewerProps) {
   const { t } = useTranslation(['records', 'common']);
   const insets = useSafeAreaInsets();
-  const { currentData: uri, isFetching, refetch } = useGetPhotoDataUriQuery(urls[index] ?? skipToken);
+  const {
+    currentData: uri,
+    isFetching,
+    refetch,
+  } = useGetPhotoDataUriQuery(urls[index] ?? skipToken);
   const label = t('photos.position', { number: index + 1, total: urls.length });
 
   function moveBy(offset: number): void {
@@ -39,19 +43,29 @@ export function PhotoViewer({ urls, index, onIndexChange }: PhotoViewerProps) {
       onRequestClose={() => onIndexChange(null)}
     >
       <StatusBar barStyle="light-content" />
-      <GestureHandlerRootView style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <GestureHandlerRootView
+        style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      >
         <View style={styles.bar}>
           <ThemedText role="heading" variant="subtitle" color="textInverse">
             {label}
           </ThemedText>
-          <IconButton icon={X} label={t('common:actions.close')} onPress={() => onIndexChange(null)} />
+          <IconButton
+            icon={X}
+            label={t('common:actions.close')}
+            onPress={() => onIndexChange(null)}
+          />
         </View>
         {uri === undefined ? (
           <View style={tileStyles.centered}>
             {isFetching ? (
               <ActivityIndicator size="large" color={colors.textInverse} />
             ) : (
-              <Button label={t('photos.retryLoad')} variant="secondary" onPress={() => void refetch()} />
+              <Button
+                label={t('photos.retryLoad')}
+                variant="secondary"
+                onPress={() => void refetch()}
+              />
             )}
           </View>
         ) : (
@@ -59,8 +73,18 @@ export function PhotoViewer({ urls, index, onIndexChange }: PhotoViewerProps) {
         )}
         {urls.length > 1 && (
           <View style={styles.bar}>
-            <IconButton icon={ChevronLeft} label={t('photos.previous')} disabled={index === 0} onPress={() => moveBy(-1)} />
-            <IconButton icon={ChevronRight} label={t('photos.next')} disabled={index === urls.length - 1} onPress={() => moveBy(1)} />
+            <IconButton
+              icon={ChevronLeft}
+              label={t('photos.previous')}
+              disabled={index === 0}
+              onPress={() => moveBy(-1)}
+            />
+            <IconButton
+              icon={ChevronRight}
+              label={t('photos.next')}
+              disabled={index === urls.length - 1}
+              onPress={() => moveBy(1)}
+            />
           </View>
         )}
       </GestureHandlerRootView>

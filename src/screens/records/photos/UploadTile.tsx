@@ -17,7 +17,7 @@ type UploadTileProps = {
 
 export function UploadTile({ upload, onRetry, onDiscard, isRetryDisabled }: UploadTileProps) {
   const { t } = useTranslation(['records', 'common']);
-  const { uri, fileName } = upload.photo;
+  const { uri } = upload.photo;
   const percent = Math.round(upload.progress * 100);
 
   return (
@@ -26,7 +26,7 @@ export function UploadTile({ upload, onRetry, onDiscard, isRetryDisabled }: Uplo
       {upload.hasFailed ? (
         <>
           <Touchable
-            aria-label={t('photos.retryUpload', { fileName })}
+            aria-label={t('photos.retryUpload')}
             disabled={isRetryDisabled}
             onPress={onRetry}
             style={tileStyles.centered}
@@ -36,13 +36,13 @@ export function UploadTile({ upload, onRetry, onDiscard, isRetryDisabled }: Uplo
               {t('common:actions.retry')}
             </ThemedText>
           </Touchable>
-          <RemovePhotoButton label={t('photos.removeUpload', { fileName })} onPress={onDiscard} />
+          <RemovePhotoButton label={t('photos.removeUpload')} onPress={onDiscard} />
         </>
       ) : (
         <View
           accessible
           role="progressbar"
-          aria-label={t('photos.uploading', { fileName })}
+          aria-label={t('photos.uploading')}
           aria-valuemin={0}
           aria-valuemax={100}
           aria-valuenow={percent}
@@ -61,6 +61,11 @@ export function UploadTile({ upload, onRetry, onDiscard, isRetryDisabled }: Uplo
 const styles = StyleSheet.create({
   failed: { borderColor: tones.danger.foreground, backgroundColor: tones.danger.background },
   preview: { opacity: 0.15 },
-  track: { width: '70%', overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.borderStrong },
+  track: {
+    width: '70%',
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderStrong,
+  },
   bar: { height: 4, backgroundColor: colors.primaryStrong },
 });

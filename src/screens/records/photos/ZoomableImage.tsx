@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 const MAX_SCALE = 5;
@@ -62,7 +67,11 @@ export function ZoomableImage({ uri, label, onSwipe }: ZoomableImageProps) {
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
-      <View collapsable={false} style={styles.frame} onLayout={(event) => setLayout(event.nativeEvent.layout)}>
+      <View
+        collapsable={false}
+        style={styles.frame}
+        onLayout={(event) => setLayout(event.nativeEvent.layout)}
+      >
         <Animated.Image
           accessible
           aria-label={label}

@@ -18,8 +18,8 @@ export interface PhotoUpload {
 export interface PhotoUploads {
   /** The picked photos that the server does not have yet. */
   uploads: PhotoUpload[];
-  /** Why photos of the latest selection were not added. */
-  problems: string[];
+  /** One entry for each photo of the latest selection that was not added. */
+  rejectionCauses: string[];
   pickPhotos: () => void;
   retryUpload: (photo: PickedPhoto) => void;
   discardUpload: (photo: PickedPhoto) => void;
@@ -32,7 +32,7 @@ export function usePhotoUploads(record: RecordDetailRead): PhotoUploads {
   const { photoPicker, externalApps } = useServices();
   const [uploadPhoto] = useUploadPhotoMutation();
   const [uploads, setUploads] = useState<PhotoUpload[]>([]);
-  const [problems, setProblems] = useState<string[]>([]);
+  const [rejectionCauses, setRejectionCauses] = useState<string[]>([]);
   const retainedPhotos = useRef(new Set<PickedPhoto>());
   /** Uploads run one at a time, so that the photos keep their order. */
   const uploadQueue = useRef(Promise.resolve());
@@ -58,7 +58,7 @@ export function usePhotoUploads(record: RecordDetailRead): PhotoUploads {
   }
 
   function rejectPhoto(photo: PickedPhoto, cause: string): void {
-    setProblems((current) => [...current, t('photos.problem', { fileName: photo.fileName, cause })]);
+    setRejectionCauses((current) => [...current, cause]);
     discardUpload(photo);
   }
 
@@ -104,10 +104,10 @@ export function usePhotoUploads(record: RecordDetailRead): PhotoUploads {
   async function pickPhotos(): Promise<void> {
     const freeSlotCount = PHOTO_LIMITS.maxCount - record.attachmentIds.length - uploads.length;
     if (freeSlotCount <= 0) {
-      setProblems([t('photos.tooMany', PHOTO_LIMITS)]);
+      showErrorToast(t('photos.tooMany', PHOTO_LIMITS));
       return;
     }
-    setProblems([]);
+    setRejectionCauses([]);
     const result = await photoPicker.pickPhotos(freeSlotCount);
     if (result.status === 'picked') {
       addPhotos(result.photos, freeSlotCount);
@@ -121,5 +121,11 @@ export function usePhotoUploads(record: RecordDetailRead): PhotoUploads {
     }
   }
 
-  return { uploads, problems, pickPhotos: () => void pickPhotos(), retryUpload: enqueueUpload, discardUpload };
+  return {
+    uploads,
+    rejectionCauses,
+    pickPhotos: () => void pickPhotos(),
+    retryUpload: enqueueUpload,
+    discardUpload,
+  };
 }
