@@ -34,16 +34,28 @@ def create_database_if_absent(database_url: str) -> None:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
 
 
+def copy_database(database_url: str, *, template_name: str) -> None:
+    name = str(make_url(database_url).database)
+    command = sql.SQL("CREATE DATABASE {} TEMPLATE {} STRATEGY FILE_COPY")
+    with connect_to_server(database_url) as connection:
+        connection.execute(command.format(sql.Identifier(name), sql.Identifier(template_name)))
+
+
+def drop_database(database_url: str) -> None:
+    name = str(make_url(database_url).database)
+    with connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(name)))
+
+
 @contextmanager
-def create_temporary_database(prefix: str) -> Iterator[str]:
-    """Yield the URL of a new, empty database, and drop it on exit."""
-    name = f"{prefix}_{secrets.token_hex(4)}"
-    database_url = replace_database_name(get_database_url(), name)
-    create_database_if_absent(database_url)
+def create_temporary_database(prefix: str, *, template_name: str | None = None) -> Iterator[str]:
+    """Yield the URL of a new database, empty or a copy of `template_name`, and drop it on exit."""
+    database_url = replace_database_name(get_database_url(), f"{prefix}_{secrets.token_hex(4)}")
+    if template_name is None:
+        create_database_if_absent(database_url)
+    else:
+        copy_database(database_url, template_name=template_name)
     try:
         yield database_url
     finally:
-        with connect_to_server(database_url) as connection:
-            connection.execute(
-                sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(name))
-            )
+        drop_database(database_url)
