@@ -27,8 +27,10 @@ def database_url():
 def settings(database_url):
     """Settings that point at a database with no rows."""
     with psycopg.connect(database_url) as connection:
+        connection.execute("ALTER TABLE access_log_entries DISABLE TRIGGER append_only")
         for table in reversed(Base.metadata.sorted_tables):
             connection.execute(f"DELETE FROM {table.name}")
+        connection.execute("ALTER TABLE access_log_entries ENABLE TRIGGER append_only")
     return Settings(
         database_url=database_url,
         jwt_secret="a-secret-for-tests-of-at-least-32-characters",

@@ -11,6 +11,7 @@ export const addTagTypes = [
   "records",
   "notifications",
   "reports",
+  "audit",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -781,6 +782,19 @@ const injectedRtkApi = api
         }),
         providesTags: ["reports"],
       }),
+      listAccessLog: build.query<ListAccessLogApiResponse, ListAccessLogApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/access-log`,
+            params: {
+              q: queryArg.q,
+              category: queryArg.category,
+              cursor: queryArg.cursor,
+            },
+          }),
+          providesTags: ["audit"],
+        },
+      ),
     }),
     overrideExisting: false,
   });
@@ -1181,6 +1195,13 @@ export type ExportReportApiResponse =
   /** status 200 Successful Response */ string;
 export type ExportReportApiArg = {
   days: ReportDays;
+};
+export type ListAccessLogApiResponse =
+  /** status 200 Successful Response */ AccessLogPage;
+export type ListAccessLogApiArg = {
+  q?: string;
+  category?: AccessCategory | null;
+  cursor?: string | null;
 };
 export type Health = {
   status: "ok";
@@ -2163,6 +2184,48 @@ export type Report = {
   providers: ProviderPunctuality[];
 };
 export type ReportDays = 7 | 30 | 90;
+export type AccessAction =
+  | "request_viewed"
+  | "visits_listed"
+  | "patients_suggested"
+  | "records_listed"
+  | "record_viewed"
+  | "photos_viewed"
+  | "visits_exported"
+  | "signed_in"
+  | "sign_in_failed"
+  | "password_changed"
+  | "invite_sent"
+  | "invite_shared"
+  | "invite_revoked"
+  | "skills_verified"
+  | "skill_list_changed"
+  | "check_in_radius_changed"
+  | "admin_granted"
+  | "admin_revoked"
+  | "member_deactivated"
+  | "member_reactivated"
+  | "account_closed"
+  | "requests_transferred";
+export type AccessLogItem = {
+  id: number;
+  action: AccessAction;
+  at: string;
+  actorId: string;
+  actorName: string;
+  /** The member whom the action affected. */
+  subjectName: string | null;
+  /** An IP address, an invited e-mail address, skill names or a radius in metres. */
+  detail: string | null;
+  /** At most 100, starting with the one searched for. */
+  requestNumbers: number[];
+  requestCount: number;
+};
+export type AccessLogPage = {
+  items: AccessLogItem[];
+  nextCursor: string | null;
+};
+export type AccessCategory = "patient_data" | "sign_in" | "admin";
 export const {
   useGetHealthQuery,
   useRequestPasswordResetMutation,
@@ -2245,4 +2308,5 @@ export const {
   useMarkNotificationReadMutation,
   useGetReportQuery,
   useExportReportQuery,
+  useListAccessLogQuery,
 } = injectedRtkApi;

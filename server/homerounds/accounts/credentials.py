@@ -8,6 +8,8 @@ from homerounds.accounts.passwords import verify_password
 from homerounds.accounts.schemas import SignInInput
 from homerounds.accounts.service import lock_user
 from homerounds.accounts.sessions import AccountDisabledError, Caller
+from homerounds.audit.models import AccessAction
+from homerounds.audit.service import log_action
 from homerounds.context import AppContext
 from homerounds.errors import InvalidFieldError, UnauthenticatedError
 from homerounds.throttling import limits
@@ -17,6 +19,18 @@ from homerounds.throttling.service import throttle_failures
 class InvalidCredentialsError(UnauthenticatedError):
     def __init__(self) -> None:
         super().__init__("That e-mail address or password isn't right.", code="invalid_credentials")
+
+
+async def log_failed_sign_in(context: AppContext, *, user: User, client_address: str) -> None:
+    """Commit the entry by itself, because the refusal rolls the route's transaction back."""
+    async with context.database.begin_transaction() as session:
+        await log_action(
+            session,
+            actor=user,
+            action=AccessAction.SIGN_IN_FAILED,
+            detail=client_address,
+            now=context.clock.get_time(),
+        )
 
 
 async def verify_credentials(
@@ -31,7 +45,10 @@ async def verify_credentials(
         async with context.database.open_read_session() as session:
             user = await session.scalar(select(User).where(User.email == body.email))
         is_correct = await verify_password(body.password, user.password_hash if user else None)
-        if user is None or not is_correct:
+        if user is None:
+            raise InvalidCredentialsError
+        if not is_correct:
+            await log_failed_sign_in(context, user=user, client_address=client_address)
             raise InvalidCredentialsError
     return user
 

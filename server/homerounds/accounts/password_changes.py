@@ -9,6 +9,8 @@ from homerounds.accounts.link_tokens import generate_link_token, hash_link_token
 from homerounds.accounts.models import PasswordResetToken, User
 from homerounds.accounts.service import lock_user
 from homerounds.accounts.sessions import end_user_sessions
+from homerounds.audit.models import AccessAction
+from homerounds.audit.service import log_action
 from homerounds.errors import NotFoundError
 from homerounds.settings import Settings
 
@@ -55,11 +57,12 @@ async def get_reset_user_id(session: AsyncSession, *, token: str, now: datetime)
 
 async def reset_password(
     session: AsyncSession, *, user_id: UUID, token: str, password_hash: str, now: datetime
-) -> None:
+) -> User:
     user = await lock_user(session, user_id=user_id)
     # Raises if a concurrent reset consumed the token while this one waited for the lock.
     await get_reset_user_id(session, token=token, now=now)
     await replace_password(session, user=user, password_hash=password_hash, now=now)
+    return user
 
 
 async def replace_password(
@@ -73,6 +76,7 @@ async def replace_password(
     user.password_hash = password_hash
     await delete_reset_tokens(session, user_id=user.id)
     await end_user_sessions(session, user_id=user.id, except_session_id=except_session_id)
+    await log_action(session, actor=user, action=AccessAction.PASSWORD_CHANGED, now=now)
     if user.email:
         enqueue_password_changed_email(session, email=user.email, now=now)
 

@@ -43,7 +43,11 @@ async def request_password_reset(
 
 @public_router.post("/auth/reset-password")
 async def reset_password(
-    body: ResetPasswordInput, session: Transaction, context: Context, now: Now
+    body: ResetPasswordInput,
+    client_address: ClientAddress,
+    session: Transaction,
+    context: Context,
+    now: Now,
 ) -> SignedInAccount:
     """Signs this device in and all others out. 404 `reset_token_invalid`."""
     async with context.database.open_read_session() as read_session:
@@ -51,10 +55,12 @@ async def reset_password(
             read_session, token=body.reset_token, now=now
         )
     password_hash = await hash_password(body.new_password)
-    await password_changes.reset_password(
+    user = await password_changes.reset_password(
         session, user_id=user_id, token=body.reset_token, password_hash=password_hash, now=now
     )
-    return await sign_in_user(session, user_id=user_id, settings=context.settings, now=now)
+    return await sign_in_user(
+        session, user=user, client_address=client_address, settings=context.settings, now=now
+    )
 
 
 @router.post("/me/password", status_code=status.HTTP_204_NO_CONTENT)

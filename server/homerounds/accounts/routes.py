@@ -51,7 +51,9 @@ async def sign_up(
     limit = RateLimit("sign_up_by_address", context.settings.max_sign_ups_per_hour, HOUR)
     await throttle_attempt(context, {limit: client_address})
     admin = await service.create_organisation(session, body=body, now=now)
-    return await service.sign_in_user(session, user_id=admin.id, settings=context.settings, now=now)
+    return await service.sign_in_user(
+        session, user=admin, client_address=client_address, settings=context.settings, now=now
+    )
 
 
 @public_router.post("/auth/login")
@@ -65,7 +67,9 @@ async def sign_in(
     """401 `invalid_credentials` or `account_disabled`; 429 `too_many_attempts`."""
     verified_user = await verify_credentials(context, body=body, client_address=client_address)
     user = await lock_verified_user(session, verified_user=verified_user)
-    return await service.sign_in_user(session, user_id=user.id, settings=context.settings, now=now)
+    return await service.sign_in_user(
+        session, user=user, client_address=client_address, settings=context.settings, now=now
+    )
 
 
 @public_router.post("/auth/invite-preview")
@@ -79,7 +83,11 @@ async def preview_invite(body: InviteLookupInput, session: ReadSession, now: Now
 
 @public_router.post("/auth/accept-invite", status_code=status.HTTP_201_CREATED)
 async def accept_invite(
-    body: AcceptInviteInput, session: Transaction, context: Context, now: Now
+    body: AcceptInviteInput,
+    client_address: ClientAddress,
+    session: Transaction,
+    context: Context,
+    now: Now,
 ) -> SignedInAccount:
     """Refuses as the preview does. `role` is read only when the invite leaves it open."""
     # Only a usable invite is worth the cost of a hash.
@@ -89,7 +97,9 @@ async def accept_invite(
     user = await invite_acceptance.accept_invite(
         session, body=body, password_hash=password_hash, now=now
     )
-    return await service.sign_in_user(session, user_id=user.id, settings=context.settings, now=now)
+    return await service.sign_in_user(
+        session, user=user, client_address=client_address, settings=context.settings, now=now
+    )
 
 
 @router.post("/auth/logout", status_code=status.HTTP_204_NO_CONTENT)

@@ -11,12 +11,19 @@ from homerounds.accounts.models import Role
 from homerounds.schemas import NO_NUL_PATTERN, ApiModel, Email, Name, limit_text
 
 TIMEZONE_NAMES = available_timezones() - {"localtime", "Factory"}
+# PostgreSQL reads these names as fixed offsets, with no daylight saving. IANA links them as here.
+CANONICAL_TIMEZONE_NAMES = {
+    "CET": "Europe/Brussels",
+    "MET": "Europe/Brussels",
+    "EET": "Europe/Athens",
+    "WET": "Europe/Lisbon",
+}
 
 
-def check_timezone(name: str) -> str:
+def normalise_timezone(name: str) -> str:
     if name not in TIMEZONE_NAMES:
         raise ValueError("Choose a time zone from the list.")
-    return name
+    return CANONICAL_TIMEZONE_NAMES.get(name, name)
 
 
 def check_phone_region(region: str) -> str:
@@ -34,7 +41,7 @@ class SignUpInput(ApiModel):
     password: NewPassword
     display_name: Name
     organisation_name: Name
-    timezone: Annotated[str, limit_text(64), AfterValidator(check_timezone)]
+    timezone: Annotated[str, limit_text(64), AfterValidator(normalise_timezone)]
     phone_region: Annotated[str, limit_text(2), AfterValidator(check_phone_region)]
 
 

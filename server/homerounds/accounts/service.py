@@ -10,6 +10,8 @@ from homerounds.accounts.models import Organisation, Role, User
 from homerounds.accounts.passwords import hash_password
 from homerounds.accounts.schemas import Account, AccountInput, SignedInAccount, SignUpInput
 from homerounds.accounts.sessions import Caller, start_session
+from homerounds.audit.models import AccessAction
+from homerounds.audit.service import log_action
 from homerounds.errors import ConflictError, InvalidFieldError
 from homerounds.phones import normalise_phone
 from homerounds.providers.models import ProviderProfile
@@ -81,8 +83,11 @@ async def get_account(session: AsyncSession, *, user_id: UUID) -> Account:
 
 
 async def sign_in_user(
-    session: AsyncSession, *, user_id: UUID, settings: Settings, now: datetime
+    session: AsyncSession, *, user: User, client_address: str, settings: Settings, now: datetime
 ) -> SignedInAccount:
-    token = await start_session(session, user_id=user_id, settings=settings, now=now)
-    account = await get_account(session, user_id=user_id)
+    token = await start_session(session, user_id=user.id, settings=settings, now=now)
+    await log_action(
+        session, actor=user, action=AccessAction.SIGNED_IN, detail=client_address, now=now
+    )
+    account = await get_account(session, user_id=user.id)
     return SignedInAccount(token=token, **dict(account))

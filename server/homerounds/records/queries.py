@@ -10,6 +10,8 @@ from sqlalchemy.orm import aliased
 
 from homerounds.accounts.models import Role, User
 from homerounds.accounts.sessions import Caller
+from homerounds.audit.models import AccessAction
+from homerounds.audit.service import log_view
 from homerounds.clock import get_local_date
 from homerounds.errors import NotFoundError
 from homerounds.pagination import PAGE_SIZE, decode_cursor, split_page
@@ -97,6 +99,13 @@ async def get_record(
     row = result.mappings().first()
     if row is None:
         raise RecordNotFoundError
+    await log_view(
+        session,
+        actor=caller,
+        action=AccessAction.RECORD_VIEWED,
+        request_numbers=[row["request_number"]],
+        now=now,
+    )
     attachment_ids = await session.scalars(
         select(RecordAttachment.id)
         .join(RecordRequest)
@@ -108,11 +117,11 @@ async def get_record(
 
 
 async def get_attachment_content(
-    session: AsyncSession, *, caller: Caller, record_id: UUID, attachment_id: UUID
+    session: AsyncSession, *, caller: Caller, record_id: UUID, attachment_id: UUID, now: datetime
 ) -> bytes:
-    content = await session.scalar(
-        select(RecordAttachment.content)
-        .join(RecordRequest)
+    result = await session.execute(
+        select(RecordAttachment.content, VisitRequest.number)
+        .join_from(RecordAttachment, RecordRequest)
         .join(VisitRequest)
         .where(
             build_attachment_criterion(caller),
@@ -120,8 +129,17 @@ async def get_attachment_content(
             RecordAttachment.id == attachment_id,
         )
     )
-    if content is None:
+    row = result.first()
+    if row is None:
         raise NotFoundError("This photo isn't available.")
+    content, request_number = row
+    await log_view(
+        session,
+        actor=caller,
+        action=AccessAction.PHOTOS_VIEWED,
+        request_numbers=[request_number],
+        now=now,
+    )
     return content
 
 
@@ -179,5 +197,12 @@ async def list_records(
         records.extend(RecordSummary.model_validate(row) for row in rows)
     items, next_cursor = split_page(
         records, lambda item: (item.answered_at, item.due_date, item.id)
+    )
+    await log_view(
+        session,
+        actor=caller,
+        action=AccessAction.RECORDS_LISTED,
+        request_numbers=[item.request_number for item in items],
+        now=now,
     )
     return RecordPage(items=list(items), next_cursor=next_cursor)

@@ -129,11 +129,15 @@ router.add_api_route(
     responses={HTTPStatus.OK.value: {"content": {JPEG_MEDIA_TYPE: {}}}},
 )
 async def get_attachment(
-    record_id: RecordId, attachment_id: AttachmentId, caller: CurrentUser, session: ReadSession
+    record_id: RecordId,
+    attachment_id: AttachmentId,
+    caller: CurrentUser,
+    session: ReadSession,
+    now: Now,
 ) -> Response:
     """The case manager gets 404 until the provider has replied."""
     content = await queries.get_attachment_content(
-        session, caller=caller, record_id=record_id, attachment_id=attachment_id
+        session, caller=caller, record_id=record_id, attachment_id=attachment_id, now=now
     )
     return Response(content, media_type=JPEG_MEDIA_TYPE)
 

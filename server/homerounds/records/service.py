@@ -7,14 +7,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from homerounds.accounts.models import User
 from homerounds.accounts.sessions import Caller
 from homerounds.clock import get_local_date
-from homerounds.errors import ConflictError, InvalidFieldError, NotFoundError
+from homerounds.errors import ConflictError, InvalidFieldError
 from homerounds.live.events import EventType, publish_event
 from homerounds.notifications.delivery import notify_users
 from homerounds.notifications.models import NotificationKind
-from homerounds.providers.models import ProviderProfile
+from homerounds.providers.service import lock_profile
 from homerounds.records.models import RecordAttachment, RecordRequest, RecordStatus
 from homerounds.records.queries import IS_PENDING, RecordNotFoundError, build_party_criterion
 from homerounds.records.schemas import RecordInput
+from homerounds.visits.access import RequestNotFoundError
 from homerounds.visits.models import Status, VisitRequest
 
 DEACTIVATION_DECLINE_REASON = "The provider's account was deactivated."
@@ -36,7 +37,7 @@ async def create_record(
         )
     )
     if visit is None:
-        raise NotFoundError("This request isn't available.")
+        raise RequestNotFoundError
     if visit.status is not Status.COMPLETED or visit.assigned_provider_id is None:
         raise ConflictError(
             "You can request records once the visit is completed.", code="visit_not_completed"
@@ -64,11 +65,7 @@ async def create_record(
 
 async def lock_active_provider(session: AsyncSession, *, provider_id: UUID) -> None:
     """Take the lock that deactivation takes, so that it cannot miss a new record request."""
-    await session.execute(
-        select(ProviderProfile.user_id)
-        .filter_by(user_id=provider_id)
-        .with_for_update(key_share=True)
-    )
+    await lock_profile(session, user_id=provider_id)
     if not await session.scalar(select(User.active).filter_by(id=provider_id)):
         raise ConflictError(
             "This provider's account is deactivated, so they can't reply.",

@@ -17,10 +17,13 @@ from sqlalchemy import (
     select,
     tuple_,
 )
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from homerounds.accounts.models import Organisation, User
 from homerounds.accounts.sessions import Caller
+from homerounds.audit.models import AccessAction
+from homerounds.audit.service import log_action
 from homerounds.database import Database
 from homerounds.reports.period import build_report_scope
 from homerounds.reports.service import IS_MISSED
@@ -95,6 +98,17 @@ EXPORT_STATEMENT: Select[*tuple[object, ...]] = (
     .order_by(VisitRequest.window_start, VisitRequest.number)
     .limit(BATCH_SIZE)
 )
+
+
+async def log_export(
+    session: AsyncSession, *, caller: Caller, dates: list[date], now: datetime
+) -> None:
+    numbers = await session.scalars(
+        select(VisitRequest.number).where(build_report_scope(caller=caller, dates=dates))
+    )
+    await log_action(
+        session, actor=caller, action=AccessAction.VISITS_EXPORTED, request_numbers=numbers, now=now
+    )
 
 
 async def stream_export(

@@ -46,12 +46,12 @@ async def deactivate_member(
 
 @router.post("/team/{userId}/reactivate")
 async def reactivate_member(
-    user_id: UserId, admin: CurrentAdmin, session: Transaction
+    user_id: UserId, admin: CurrentAdmin, session: Transaction, now: Now
 ) -> TeamMemberDetail:
     """The member signs in again; their earlier sessions stay ended."""
     await lock_organisation_as_admin(session, admin=admin)
     member = await get_member(session, org_id=admin.org_id, user_id=user_id)
-    await deactivation.reactivate_member(session, member=member)
+    await deactivation.reactivate_member(session, member=member, admin=admin, now=now)
     return await get_member_detail(session, org_id=admin.org_id, user_id=user_id)
 
 
@@ -60,7 +60,7 @@ async def preview_account_closure(
     caller: CurrentUser, session: ReadSession, now: Now
 ) -> DeactivationPreview:
     member = await get_member(session, org_id=caller.org_id, user_id=caller.id)
-    return await deactivation.preview_deactivation(session, member=member, now=now)
+    return await deactivation.preview_closure(session, member=member, now=now)
 
 
 @router.post("/me/close", status_code=status.HTTP_204_NO_CONTENT)

@@ -21,7 +21,8 @@ from homerounds.team.schemas import (
     TeamSection,
     TeamSectionCounts,
 )
-from homerounds.team.search import build_search_criterion, fold_text
+from homerounds.team.search import build_search_criterion
+from homerounds.visits.models import fold_name
 
 SortName = Annotated[str, Field(pattern=NO_NUL_PATTERN)]
 MEMBER_SORT_KEY = TypeAdapter(tuple[TeamSection, SortName, UUID])
@@ -36,7 +37,7 @@ SECTION = case(
 ).label("section")
 INDEX_BY_SECTION = {section.value: index for index, section in enumerate(TeamSection)}
 SECTION_INDEX = case(INDEX_BY_SECTION, value=SECTION)
-SORT_NAME = fold_text(User.display_name).label("sort_name")
+SORT_NAME = fold_name(User.display_name).label("sort_name")
 
 MEMBERS_STATEMENT = select(
     User.id,

@@ -9,6 +9,8 @@ from homerounds.accounts.events import publish_team_change
 from homerounds.accounts.link_tokens import LinkPath, build_link
 from homerounds.accounts.models import Invite, User
 from homerounds.accounts.sessions import encode_token
+from homerounds.audit.models import AccessAction
+from homerounds.audit.service import log_action
 from homerounds.dependencies import Context, Now, ReadSession, Transaction
 from homerounds.pagination import Cursor
 from homerounds.settings import Settings
@@ -107,11 +109,19 @@ async def create_invite_link(
 ) -> SharedInvite:
     """Returns a new link, valid for 7 days, and sends no e-mail. Earlier links keep working."""
     token = invites.issue_token(session, invite=invite, admin=admin, now=now)
+    await log_action(
+        session, actor=admin, action=AccessAction.INVITE_SHARED, detail=invite.email, now=now
+    )
     await publish_team_change(session, org_id=admin.org_id)
     return build_shared_invite(invite, token, context.settings, now)
 
 
 @router.delete("/invites/{inviteId}", status_code=status.HTTP_204_NO_CONTENT)
-async def revoke_invite(invite: LockedInvite, session: Transaction) -> None:
+async def revoke_invite(
+    invite: LockedInvite, admin: CurrentAdmin, session: Transaction, now: Now
+) -> None:
     await session.delete(invite)
+    await log_action(
+        session, actor=admin, action=AccessAction.INVITE_REVOKED, detail=invite.email, now=now
+    )
     await publish_team_change(session, org_id=invite.org_id)

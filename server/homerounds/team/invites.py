@@ -13,6 +13,8 @@ from homerounds.accounts.events import publish_team_change
 from homerounds.accounts.link_tokens import generate_link_token, hash_link_token
 from homerounds.accounts.models import Invite, InviteToken, Organisation, Role, User
 from homerounds.accounts.sessions import Caller
+from homerounds.audit.models import AccessAction
+from homerounds.audit.service import log_action
 from homerounds.errors import ConflictError, InvalidFieldError, NotFoundError
 from homerounds.pagination import PAGE_SIZE, decode_cursor, split_page
 from homerounds.schemas import Email
@@ -168,6 +170,9 @@ async def send_invites(
             organisation_name=organisation_name,
             settings=settings,
             now=now,
+        )
+        await log_action(
+            session, actor=admin, action=AccessAction.INVITE_SENT, detail=invite.email, now=now
         )
     await publish_team_change(session, org_id=admin.org_id)
     return tokens

@@ -8,15 +8,18 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from homerounds.accounts.events import publish_member_change
 from homerounds.accounts.models import Role, User
+from homerounds.accounts.sessions import Caller
+from homerounds.audit.models import AccessAction
+from homerounds.audit.service import log_action
 from homerounds.errors import ConflictError, InvalidFieldError
-from homerounds.providers.models import ProviderProfile
+from homerounds.providers.service import lock_profile
 from homerounds.team.invites import expire_issued_invites
 
 
 async def set_verified_skills(
-    session: AsyncSession, *, member: User, skills: Collection[str]
+    session: AsyncSession, *, member: User, skills: Collection[str], admin: Caller, now: datetime
 ) -> None:
-    profile = await session.get(ProviderProfile, member.id, with_for_update={"key_share": True})
+    profile = await lock_profile(session, user_id=member.id)
     if profile is None:
         raise ConflictError(
             f"{member.display_name} has no provider profile.", code="no_provider_profile"
@@ -31,6 +34,14 @@ async def set_verified_skills(
     profile.verified_skills = [
         skill for skill in profile.skills if skill.casefold() in verified_keys
     ]
+    await log_action(
+        session,
+        actor=admin,
+        action=AccessAction.SKILLS_VERIFIED,
+        subject_id=member.id,
+        detail=", ".join(profile.verified_skills) or None,
+        now=now,
+    )
     await publish_member_change(session, org_id=member.org_id, user_id=member.id)
 
 
@@ -50,12 +61,16 @@ async def check_is_not_last_admin(session: AsyncSession, *, member: User) -> Non
 
 
 async def set_admin_flag(
-    session: AsyncSession, *, member: User, is_admin: bool, now: datetime
+    session: AsyncSession, *, member: User, is_admin: bool, admin: Caller, now: datetime
 ) -> None:
+    if member.is_admin == is_admin:
+        return
     if not is_admin:
         await check_is_not_last_admin(session, member=member)
         await expire_issued_invites(session, admin=member, now=now)
     elif member.role is not Role.CASE_MANAGER or not member.active:
         raise InvalidFieldError("isAdmin", "Only an active case manager can be an admin.")
     member.is_admin = is_admin
+    action = AccessAction.ADMIN_GRANTED if is_admin else AccessAction.ADMIN_REVOKED
+    await log_action(session, actor=admin, action=action, subject_id=member.id, now=now)
     await publish_member_change(session, org_id=member.org_id, user_id=member.id)

@@ -8,10 +8,8 @@ from pydantic import BeforeValidator, Field
 from homerounds.accounts.models import Role
 from homerounds.accounts.schemas import Password
 from homerounds.providers.models import ProviderType
-from homerounds.providers.schemas import AvailabilitySlot
+from homerounds.providers.schemas import MAX_SKILL_COUNT, AvailabilitySlot
 from homerounds.schemas import ApiModel, Page, collapse_whitespace, limit_text
-
-MAX_SKILL_COUNT = 100
 
 SkillName = Annotated[str, limit_text(60, min_length=1), BeforeValidator(collapse_whitespace)]
 SkillNames = Annotated[list[SkillName], Field(max_length=MAX_SKILL_COUNT)]

@@ -4,12 +4,14 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, bindparam, func, select
+from sqlalchemy import ColumnElement, Executable, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from homerounds.accounts.models import Role, User
 from homerounds.accounts.sessions import Caller
+from homerounds.audit.models import AccessAction
+from homerounds.audit.service import log_view
 from homerounds.database import Base
 from homerounds.providers.models import ProviderProfile
 from homerounds.visits.access import RequestNotFoundError, check_visible
@@ -55,7 +57,7 @@ VISITS_STATEMENT = (
 )
 VISIT_STATEMENT = VISITS_STATEMENT.where(VisitRequest.id == bindparam("request_id"))
 ASSIGNED_STATEMENT = VISITS_STATEMENT.where(
-    VisitRequest.assigned_provider_id == bindparam("provider_id"), has_status(*ACTIVE_STATUSES)
+    VisitRequest.assigned_provider_id == bindparam("caller_id"), has_status(*ACTIVE_STATUSES)
 )
 EVENTS_STATEMENT = (
     select(*get_columns(StatusEvent, TimelineEvent), User.display_name.label("actor_name"))
@@ -76,13 +78,24 @@ SERIES_PROGRESS_STATEMENT = select(
 ).where(VisitRequest.series_id == bindparam("series_id"))
 
 
+async def list_visits(
+    session: AsyncSession, statement: Executable, *, caller: Caller, now: datetime
+) -> list[Visit]:
+    rows = await session.execute(
+        statement, {"org_id": caller.org_id, "caller_id": caller.id, "now": now}
+    )
+    visits = [Visit.model_validate(row._asdict()) for row in rows]
+    numbers = [visit.number for visit in visits]
+    await log_view(
+        session, actor=caller, action=AccessAction.VISITS_LISTED, request_numbers=numbers, now=now
+    )
+    return visits
+
+
 async def list_assigned_visits(
     session: AsyncSession, *, caller: Caller, now: datetime
 ) -> list[Visit]:
-    rows = await session.execute(
-        ASSIGNED_STATEMENT, {"org_id": caller.org_id, "provider_id": caller.id, "now": now}
-    )
-    return [Visit.model_validate(row._asdict()) for row in rows]
+    return await list_visits(session, ASSIGNED_STATEMENT, caller=caller, now=now)
 
 
 async def list_series_visits(
@@ -93,11 +106,8 @@ async def list_series_visits(
         if first_request.series_id is None
         else VisitRequest.series_id == first_request.series_id
     )
-    rows = await session.execute(
-        VISITS_STATEMENT.where(in_series, VisitRequest.owner_id == caller.id),
-        {"org_id": caller.org_id, "now": now},
-    )
-    return [Visit.model_validate(row._asdict()) for row in rows]
+    statement = VISITS_STATEMENT.where(in_series, VisitRequest.owner_id == caller.id)
+    return await list_visits(session, statement, caller=caller, now=now)
 
 
 async def list_events(
@@ -145,6 +155,13 @@ async def get_visit_detail(
         raise RequestNotFoundError
     visit = Visit.model_validate(row._asdict())
     check_visible(visit, caller)
+    await log_view(
+        session,
+        actor=caller,
+        action=AccessAction.REQUEST_VIEWED,
+        request_numbers=[visit.number],
+        now=now,
+    )
     events = await list_events(session, visit=visit, caller=caller)
     is_owner = visit.owner_id == caller.id
     return VisitDetail(

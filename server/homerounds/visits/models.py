@@ -9,6 +9,7 @@ from sqlalchemy import (
     ForeignKey,
     Identity,
     Index,
+    SQLColumnExpression,
     Text,
     UniqueConstraint,
     column,
@@ -75,7 +76,7 @@ ACTIVE_STATUSES = (Status.ACCEPTED, Status.EN_ROUTE, Status.CHECKED_IN)
 UNFINISHED_STATUSES = (Status.OPEN, *ACTIVE_STATUSES)
 
 
-def fold_name(name: ColumnElement[str]) -> ColumnElement[str]:
+def fold_name(name: SQLColumnExpression[str]) -> ColumnElement[str]:
     """Return `name` in lower case, without accents, apostrophes, commas and full stops."""
     decomposed = func.normalize(name, literal_column("NFKD"))
     return func.regexp_replace(func.lower(decomposed), r"[\u0300-\u036f'’,.]", "", "g", type_=Text)

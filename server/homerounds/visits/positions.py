@@ -100,7 +100,8 @@ async def report_position(
     )
     if event is not None and event.position_reported_at is not None:
         return
-    if event is None or now - event.at > POSITION_REPORT_TIMEOUT:
+    # With no `en_route_at`, the event precedes a release and a second acceptance.
+    if event is None or request.en_route_at is None or now - event.at > POSITION_REPORT_TIMEOUT:
         raise ConflictError(
             "A location can only be shared right after the step it belongs to.",
             code="position_not_expected",

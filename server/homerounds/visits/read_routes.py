@@ -3,6 +3,8 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from homerounds.accounts.dependencies import CurrentCaseManager, CurrentProvider, CurrentUser
+from homerounds.audit.models import AccessAction
+from homerounds.audit.service import log_view
 from homerounds.dependencies import Now, ReadSession
 from homerounds.pagination import Cursor
 from homerounds.parameters import RequestId
@@ -45,10 +47,17 @@ async def list_assigned_visits(
 
 @router.get("/requests/patients")
 async def list_earlier_patients(
-    caller: CurrentCaseManager, session: ReadSession, query: SearchQuery = ""
+    caller: CurrentCaseManager, session: ReadSession, now: Now, query: SearchQuery = ""
 ) -> EarlierPatientPage:
     """Up to six of the caller's earlier patients whose name contains each word of `q`."""
     patients = await search.list_earlier_patients(session, query=query, caller=caller)
+    await log_view(
+        session,
+        actor=caller,
+        action=AccessAction.PATIENTS_SUGGESTED,
+        request_numbers=[patient.number for patient in patients],
+        now=now,
+    )
     return EarlierPatientPage(items=patients)
 
 

@@ -9,10 +9,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from homerounds.accounts.models import Role, User
 from homerounds.accounts.sessions import Caller
+from homerounds.audit.models import AccessAction
+from homerounds.audit.service import log_action
 from homerounds.errors import ForbiddenError, InvalidFieldError
 from homerounds.notifications.delivery import notify_users
 from homerounds.notifications.models import NotificationKind
-from homerounds.visits.acceptance import lock_provider
+from homerounds.providers.service import lock_profile
 from homerounds.visits.access import check_visible, lock_organisation, lock_request, lock_requests
 from homerounds.visits.broadcasts import notify_per_series, publish_changes
 from homerounds.visits.inputs import TransferAllInput
@@ -32,7 +34,7 @@ async def release_provider_visits(
     session: AsyncSession, *, provider_id: UUID, actor: Caller, now: datetime
 ) -> None:
     """Reopen a deactivated provider's visits. A checked-in visit is left for its owner to end."""
-    await lock_provider(session, provider_id=provider_id)
+    await lock_profile(session, user_id=provider_id)
     visits = await lock_requests(
         session,
         VisitRequest.org_id == actor.org_id,
@@ -58,13 +60,23 @@ async def change_owner(
     actor: Caller,
     now: datetime,
 ) -> None:
+    if not requests:
+        return
     previous_owner_ids = {request.owner_id for request in requests}
     for request in requests:
         # The version stays, so that an accept that is under way still succeeds.
         request.owner_id = owner_id
         request.updated_at = now
     await publish_changes(session, requests=requests, other_ids=previous_owner_ids)
-    if requests and owner_id != actor.id:
+    await log_action(
+        session,
+        actor=actor,
+        action=AccessAction.REQUESTS_TRANSFERRED,
+        request_numbers=[request.number for request in requests],
+        subject_id=owner_id,
+        now=now,
+    )
+    if owner_id != actor.id:
         await notify_users(
             session,
             user_ids=[owner_id],

@@ -54,7 +54,10 @@ async def release_provider(
     session: AsyncSession, *, request_id: UUID, body: ReleaseInput, caller: Caller, now: datetime
 ) -> None:
     request = await lock_request(session, caller=caller, request_id=request_id)
-    if await is_retry(session, request=request, action=Action.RELEASE, caller=caller):
+    # Once the next provider has accepted, an earlier release says nothing about this call.
+    if request.assigned_provider_id is None and await is_retry(
+        session, request=request, action=Action.RELEASE, caller=caller
+    ):
         return
     check_transition(request, Action.RELEASE, caller)
     if body.version not in (None, request.version):

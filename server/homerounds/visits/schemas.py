@@ -139,6 +139,8 @@ class MonitorPage(Page[MonitorRow]):
 
 class EarlierPatient(Patient):
     last_window_start: datetime
+    # Of the request that the details come from, for the access log.
+    number: int = Field(exclude=True)
 
 
 class EarlierPatientPage(Page[EarlierPatient]):

@@ -5,11 +5,12 @@ from datetime import datetime
 from itertools import chain
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from homerounds.accounts.sessions import Caller
 from homerounds.errors import ConflictError
+from homerounds.matching.models import DirectOffer
 from homerounds.visits.access import NotOwnerError, Party, RequestState, check_visible, get_parties
 from homerounds.visits.broadcasts import find_matches, notify_per_series, publish_changes
 from homerounds.visits.models import Action, Status, StatusEvent, VisitRequest
@@ -135,6 +136,10 @@ async def apply_transition(
         if request.status is Status.CANCELLED:
             request.cancel_reason = reason
     session.add_all(events)
+    if TRANSITIONS[action].to_status is Status.OPEN:
+        # A request that is open anew can be asked of anyone again.
+        request_ids = [request.id for request in requests]
+        await session.execute(delete(DirectOffer).where(DirectOffer.request_id.in_(request_ids)))
 
     listed_requests = [
         request

@@ -58,3 +58,9 @@ async def test_invite_works_when_sign_up_is_disabled(client, settings, admin):
     invite = await create_invite(admin)
 
     assert (await accept_invite(client, invite["inviteToken"])).status_code == 201
+
+
+async def test_timezone_that_postgresql_reads_as_an_offset_is_stored_by_its_city(client):
+    response = await client.post("/auth/signup", json=SIGN_UP_BODY | {"timezone": "CET"})
+
+    assert response.json()["organisation"]["timezone"] == "Europe/Brussels"
