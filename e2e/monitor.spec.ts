@@ -53,9 +53,9 @@ test('Acceptance check 10: the same holds after a cold start with no network', a
   const request = await createVisitRequest(dana);
   const page = await openApp(dana);
   await expect(getMonitorRow(page, request)).toBeVisible();
-  await expect.poll(() => page.localStorage.items()).toContainEqual(
-    expect.objectContaining({ name: expect.stringContaining('queryCache') }),
-  );
+  await expect
+    .poll(() => page.localStorage.items())
+    .toContainEqual(expect.objectContaining({ name: expect.stringContaining('queryCache') }));
   // The preview's own files stay reachable, as an installed app's are.
   await page.route(`${server.url}/**`, (route) => route.abort('internetdisconnected'));
   await page.routeWebSocket('**/live', (socket) => socket.close());

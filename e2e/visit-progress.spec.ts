@@ -2,7 +2,13 @@ import type { Page } from '@playwright/test';
 
 import type { NotificationPage } from '../src/api/generated';
 import { getMonitorRow, getTimelineEntries, openRequest } from './steps/monitor';
-import { acceptVisit, checkIn, completeVisit, getOpenRequests, startTravel } from './steps/provider';
+import {
+  acceptVisit,
+  checkIn,
+  completeVisit,
+  getOpenRequests,
+  startTravel,
+} from './steps/provider';
 import {
   advanceVisit,
   createAgency,

@@ -91,7 +91,7 @@ export const registerManagerRoutes: RegisterRoutes<ManagerData> = (router) => {
   }));
   router.on('POST /requests/:id/transfer', () => undefined);
   router.on<RequestCandidates>('GET /requests/:id/candidates', () => data.candidates);
-  router.on<void, DirectOfferInput>('POST /requests/:id/ask', ({ body }) => {
+  router.on<unknown, DirectOfferInput>('POST /requests/:id/ask', ({ body }) => {
     for (const provider of data.candidates.matchingProviders) {
       provider.isAsked ||= provider.id === body.providerId;
     }

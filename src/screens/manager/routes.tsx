@@ -6,7 +6,6 @@ import { usePrefetchMonitor } from './monitor/useMonitor';
 
 export type ManagerParamList = {
   RequestDetail: { requestId: string };
-  RecordDetail: { recordId: string };
 };
 
 export const managerRoutes: AreaRoutes<ManagerParamList> = {

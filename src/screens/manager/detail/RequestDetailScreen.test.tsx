@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { InMemoryApi } from '../../../../dev/InMemoryApi';
@@ -68,6 +68,28 @@ describe('Request Detail', () => {
     expect(screen.getByRole('button', { name: 'Cancel request' })).toBeDisabled();
   });
 
+  it('lists the record requests of a completed visit', async () => {
+    const api = new InMemoryApi();
+    api.managerData.requests.push(createAssignedRequestDetail({ status: 'completed' }));
+    const record = {
+      id: 'record-1',
+      recordTypes: ['vitals'],
+      dueDate: '2027-01-08',
+      status: 'pending',
+      isOverdue: true,
+    };
+    api.on('GET /records', ({ query }) => ({
+      items: query.visitRequestId === 'request-1042' ? [record] : [],
+      nextCursor: null,
+    }));
+
+    await renderScreen('RequestDetail', { requestId: 'request-1042' }, { api });
+
+    expect(await screen.findByRole('button', { name: /Vitals/ })).toHaveTextContent(
+      /Due Jan 8.*Overdue/,
+    );
+  });
+
   it('explains a request that the user may not see', async () => {
     await renderScreen('RequestDetail', { requestId: 'transferred-request' });
 
@@ -132,6 +154,27 @@ describe('Request Detail actions', () => {
     expect(getBodies(api, 'POST /requests/:id/release')).toEqual([{ reason: 'Sick', version: 2 }]);
   });
 
+  it('sends the old version when another provider accepts while the release sheet is open', async () => {
+    const { api } = await renderDetail(createAssignedRequestDetail());
+    await selectMoreAction(/Release provider/);
+    enterReason('Sick');
+    api.managerData.requests = [
+      createAssignedRequestDetail({
+        assignedProviderId: 'provider-2',
+        providerName: 'Grace Adeyemi',
+        version: 4,
+      }),
+    ];
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    await screen.findByText('Grace Adeyemi');
+
+    await press('Release provider');
+
+    await waitFor(() =>
+      expect(getBodies(api, 'POST /requests/:id/release')).toMatchObject([{ version: 2 }]),
+    );
+  });
+
   it('warns that a release expires a request whose window has started', async () => {
     await renderDetail(createAssignedRequestDetail({ windowStart: '2027-01-11T13:30:00Z' }));
 
@@ -183,6 +226,15 @@ describe('Request Detail candidates', () => {
     await press('Ask Priya Nair');
 
     expect(await screen.findByText('Asked')).toBeOnTheScreen();
+  });
+
+  it('calls a candidate', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+    await renderCandidates([createMatchingProvider({ phone: '+12025550188' })]);
+
+    await press('Call Priya Nair');
+
+    expect(openUrl).toHaveBeenCalledWith('tel:+12025550188');
   });
 
   it('marks a provider who has visited the patient', async () => {

@@ -38,8 +38,13 @@ interface ContentOptions {
 /** A day other than today gets a line of its own, so that the window does not break in two. */
 function formatSchedule(row: MonitorRow, context: TimeContext): string {
   const { windowStart, windowEnd, durationMin } = row;
-  const times = joinDetails(formatWindow(windowStart, windowEnd, context), formatDuration(durationMin));
-  return getDayOffset(windowStart, context) === 0 ? times : `${formatRelativeDay(windowStart, context)}\n${times}`;
+  const times = joinDetails(
+    formatWindow(windowStart, windowEnd, context),
+    formatDuration(durationMin),
+  );
+  return getDayOffset(windowStart, context) === 0
+    ? times
+    : `${formatRelativeDay(windowStart, context)}\n${times}`;
 }
 
 export function buildRequestCardContent(
