@@ -1,16 +1,27 @@
 import type { SignedInAccount } from '../src/api/generated';
-import { signOut } from './steps/account';
 import { getMonitorRow, getTimelineEntries } from './steps/monitor';
 import { getPushBanners, openNotifications, reloadUntilLive } from './steps/notifications';
 import { acceptVisit, getOpenRequests } from './steps/provider';
-import { advanceVisit, createAgency, createProvider, createVisitRequest, expect, getMondayTime, PASSWORD, test } from './support';
+import {
+  advanceVisit,
+  createAgency,
+  createProvider,
+  createVisitRequest,
+  expect,
+  getMondayTime,
+  PASSWORD,
+  test,
+} from './support';
 
 /** Well under the 30 s polling interval, so that only the socket can satisfy it. */
 const LIVE_TIMEOUT = { timeout: 10_000 };
 
 test.use({ apiProcessCount: 2 });
 
-test('an accept on one server process shows on the Monitor of another', async ({ server, openApp }) => {
+test('an accept on one server process shows on the Monitor of another', async ({
+  server,
+  openApp,
+}) => {
   const dana = await createAgency(server);
   const priya = await createProvider(dana);
   const request = await createVisitRequest(dana);
@@ -86,10 +97,16 @@ test('nothing reaches a phone after sign-out', async ({ server, openApp }) => {
   const signedOutPage = await openApp(priya);
   const socket = await reloadUntilLive(signedOutPage);
   // A second phone stays signed in, and shows when the push has been delivered.
-  const account = await priya.api.post<SignedInAccount>('/auth/login', { email: priya.email, password: PASSWORD });
+  const account = await priya.api.post<SignedInAccount>('/auth/login', {
+    email: priya.email,
+    password: PASSWORD,
+  });
   const signedInPage = await openApp({ ...priya, account });
   await reloadUntilLive(signedInPage);
-  await signOut(signedOutPage);
+  await signedOutPage.getByRole('button', { name: 'Settings' }).click();
+  await signedOutPage.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await signedOutPage.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(signedOutPage.getByRole('button', { name: 'Sign in' })).toBeVisible();
 
   await dana.api.post('/records', {
     visitRequestId: request.id,

@@ -4,7 +4,14 @@ import path from 'node:path';
 import { openRequest } from './steps/monitor';
 import { getPushBanners, openNotifications, reloadUntilLive } from './steps/notifications';
 import { addPhotos, openRecord, requestRecords, sendReply } from './steps/records';
-import { advanceVisit, createAgency, createProvider, createVisitRequest, expect, test } from './support';
+import {
+  advanceVisit,
+  createAgency,
+  createProvider,
+  createVisitRequest,
+  expect,
+  test,
+} from './support';
 
 const PNG_PHOTO = path.join(__dirname, 'photos/chart.png');
 const HEIC_PHOTO_NAMED_JPG = path.join(__dirname, 'photos/heic-named.jpg');
@@ -28,7 +35,10 @@ async function createPendingRecord(server: { url: string }) {
   return { dana, priya };
 }
 
-test('Acceptance check 9: a record request is pushed to the provider, and a text reply fulfils it', async ({ server, openApp }) => {
+test('Acceptance check 9: a record request is pushed to the provider, and a text reply fulfils it', async ({
+  server,
+  openApp,
+}) => {
   const { dana, priya, request } = await createCompletedVisit(server);
   const managerPage = await openApp(dana);
   const providerPage = await openApp(priya);
@@ -46,7 +56,10 @@ test('Acceptance check 9: a record request is pushed to the provider, and a text
   await expect(managerPage.getByText('Fulfilled').filter({ visible: true })).toBeVisible();
 });
 
-test('a photo reply, with HEIC bytes named .jpg, opens in the case manager’s viewer', async ({ server, openApp }) => {
+test('a photo reply, with HEIC bytes named .jpg, opens in the case manager’s viewer', async ({
+  server,
+  openApp,
+}) => {
   const { dana, priya } = await createPendingRecord(server);
   const providerPage = await openApp(priya);
   await openRecord(providerPage);
@@ -63,7 +76,10 @@ test('a photo reply, with HEIC bytes named .jpg, opens in the case manager’s v
   await expect(image).toHaveJSProperty('naturalWidth', 160);
 });
 
-test('retrying an upload whose response was lost adds no duplicate', async ({ server, openApp }) => {
+test('retrying an upload whose response was lost adds no duplicate', async ({
+  server,
+  openApp,
+}) => {
   const { priya } = await createPendingRecord(server);
   const page = await openApp(priya);
   await openRecord(page);
@@ -83,7 +99,9 @@ test('retrying an upload whose response was lost adds no duplicate', async ({ se
   await page.getByRole('button', { name: 'Retry upload' }).click();
   await sendReply(page);
 
-  await expect(page.getByRole('button', { name: /^Photo \d/ })).toHaveAccessibleName('Photo 1 of 1');
+  await expect(page.getByRole('button', { name: /^Photo \d/ })).toHaveAccessibleName(
+    'Photo 1 of 1',
+  );
 });
 
 test('a file that is no image is refused with the cause', async ({ server, openApp }) => {
@@ -93,7 +111,7 @@ test('a file that is no image is refused with the cause', async ({ server, openA
 
   await addPhotos(page, { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') });
 
-  await expect(page.getByText('A photo wasn’t added. This file isn\'t a photo')).toBeVisible();
+  await expect(page.getByText("A photo wasn’t added. This file isn't a photo")).toBeVisible();
 });
 
 test('a decline’s notification opens its reason', async ({ server, openApp }) => {

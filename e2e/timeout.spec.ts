@@ -4,7 +4,6 @@ import { createAgency, createVisitRequest, expect, test } from './support';
 
 /** The browser times out a request on its own clock. This moves that timer to the one Playwright controls. */
 function runXhrTimeoutsOnPageClock() {
-  // eslint-disable-next-line @typescript-eslint/unbound-method
   const { send } = XMLHttpRequest.prototype;
   XMLHttpRequest.prototype.send = function (this: XMLHttpRequest, body) {
     const timer = setTimeout(() => this.dispatchEvent(new ProgressEvent('timeout')), this.timeout);
@@ -14,7 +13,10 @@ function runXhrTimeoutsOnPageClock() {
   };
 }
 
-test('a call that gets no answer times out after 15 s, and Retry loads it', async ({ server, openApp }) => {
+test('a call that gets no answer times out after 15 s, and Retry loads it', async ({
+  server,
+  openApp,
+}) => {
   const dana = await createAgency(server);
   const request = await createVisitRequest(dana);
   const page = await openApp(dana);
@@ -31,7 +33,9 @@ test('a call that gets no answer times out after 15 s, and Retry loads it', asyn
 
   await page.clock.fastForward(15_000);
 
-  await expect(page.getByText('The server took too long to answer.')).toBeVisible({ timeout: 5_000 });
+  await expect(page.getByText('The server took too long to answer.')).toBeVisible({
+    timeout: 5_000,
+  });
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByText('Side door. Ring twice.')).toBeVisible();

@@ -22,7 +22,10 @@ export async function requestRecords(page: Page): Promise<void> {
   await expect(page.getByText('Record request sent')).toBeVisible();
 }
 
-export async function addPhotos(page: Page, files: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
+export async function addPhotos(
+  page: Page,
+  files: Parameters<FileChooser['setFiles']>[0],
+): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Add photos' }).click();
   await (await fileChooser).setFiles(files);

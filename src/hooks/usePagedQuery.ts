@@ -1,5 +1,5 @@
 import { type SkipToken, skipToken } from '@reduxjs/toolkit/query';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 
 import { api, type Page } from '../api';
 import type { QueryEndpoint } from './useCachedQuery';
@@ -14,7 +14,7 @@ import {
 export interface PagedQueryState<Data> extends QueryState<Data> {
   hasMore: boolean;
   isLoadingMore: boolean;
-  /** Does nothing on the last page or during a fetch, so it suits `onEndReached`. */
+  /** Suits `onEndReached`: does nothing on the last page, and waits for a running refetch. */
   loadMore: () => void;
 }
 
@@ -42,16 +42,32 @@ export function usePagedQuery<Arg extends { cursor?: string | null }, Data exten
   const currentData = useMemo(() => pages && (mergePages(pages) as Data), [pages]);
   const cacheKey = isPersisted && arg !== skipToken ? createCacheKey('listPages', pagesArg) : null;
 
+  const { hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = result;
+  // A list reports its end only once, so a call during a refetch must not be dropped.
+  const isLoadDeferred = useRef(false);
+
+  useEffect(() => {
+    if (isLoadDeferred.current && !isFetching) {
+      isLoadDeferred.current = false;
+      void fetchNextPage();
+    }
+  }, [isFetching, fetchNextPage]);
+
   function loadMore(): void {
-    if (result.hasNextPage && !result.isFetching) {
-      void result.fetchNextPage();
+    if (!hasNextPage || isFetchingNextPage) {
+      return;
+    }
+    if (isFetching) {
+      isLoadDeferred.current = true;
+    } else {
+      void fetchNextPage();
     }
   }
 
   return {
     ...useQueryState({ ...result, currentData }, cacheKey),
-    hasMore: result.hasNextPage,
-    isLoadingMore: result.isFetchingNextPage,
+    hasMore: hasNextPage,
+    isLoadingMore: isFetchingNextPage,
     loadMore,
   };
 }

@@ -8,7 +8,11 @@ function createConnectedService() {
   const localNotifications = new FakeLocalNotifications();
   const connection = new SocketConnection('https://api.homerounds.test', server.createSocket);
   connection.connect({ token: 'token-1', onEnded: jest.fn() });
-  return { server, localNotifications, service: createSocketPushService(connection, localNotifications) };
+  return {
+    server,
+    localNotifications,
+    service: createSocketPushService(connection, localNotifications),
+  };
 }
 
 it.each([

@@ -29,7 +29,10 @@ it('names the unread count on the bell', async () => {
 });
 
 it('marks one notification as read', async () => {
-  const api = createApi([createNotification(), createNotification({ id: 'late', title: 'Visit late' })]);
+  const api = createApi([
+    createNotification(),
+    createNotification({ id: 'late', title: 'Visit late' }),
+  ]);
   await renderScreen('Notifications', undefined, { api });
 
   fireEvent.press(await screen.findByRole('button', { name: 'Mark as read: Visit late' }));

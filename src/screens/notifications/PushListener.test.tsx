@@ -2,8 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/services';
 import { InMemoryApi } from '../../../dev/InMemoryApi';
-import { createManagerAccount, createProviderAccount } from '../../../dev/InMemoryApi/fixtures/accounts';
-import { createNotification, createRecordNotification } from '../../../dev/InMemoryApi/fixtures/notifications';
+import {
+  createManagerAccount,
+  createProviderAccount,
+} from '../../../dev/InMemoryApi/fixtures/accounts';
+import {
+  createNotification,
+  createRecordNotification,
+} from '../../../dev/InMemoryApi/fixtures/notifications';
 import { createRecord } from '../../../dev/InMemoryApi/fixtures/records';
 import { renderApp } from '../../../dev/jest/render';
 

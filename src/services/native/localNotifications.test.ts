@@ -4,7 +4,9 @@ import { createNotification } from '../../../dev/InMemoryApi/fixtures/notificati
 import { flushPromises } from '../../../dev/jest/store';
 import { createLocalNotifications } from './localNotifications';
 
-jest.mock('react-native-notify-kit', () => jest.requireActual<object>('react-native-notify-kit/jest-mock'));
+jest.mock('react-native-notify-kit', () =>
+  jest.requireActual<object>('react-native-notify-kit/jest-mock'),
+);
 
 const mockNotifee = jest.mocked(notifee);
 const item = createNotification();
@@ -18,12 +20,18 @@ it('displays on the channel that it creates, with the small icon', async () => {
   expect(mockNotifee.displayNotification.mock.lastCall?.[0]).toMatchObject({
     ...notification,
     title: item.title,
-    android: { channelId: mockNotifee.createChannel.mock.lastCall?.[0].id, smallIcon: 'ic_notification' },
+    android: {
+      channelId: mockNotifee.createChannel.mock.lastCall?.[0].id,
+      smallIcon: 'ic_notification',
+    },
   });
 });
 
 it('delivers the press that launched the app to a later listener', async () => {
-  mockNotifee.getInitialNotification.mockResolvedValue({ notification, pressAction: { id: 'default' } });
+  mockNotifee.getInitialNotification.mockResolvedValue({
+    notification,
+    pressAction: { id: 'default' },
+  });
   const localNotifications = createLocalNotifications();
   await flushPromises();
   const listener = jest.fn();

@@ -94,7 +94,9 @@ describe('photos', () => {
     addPhotos(app, createPhotos(6));
 
     await screen.findByLabelText('Photo 5 of 5');
-    expect(screen.getByText('A photo wasn’t added. A reply can have at most 5 photos.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('A photo wasn’t added. A reply can have at most 5 photos.'),
+    ).toBeOnTheScreen();
     expect(app.api.getRequests(UPLOAD_ROUTE)).toHaveLength(5);
   });
 
@@ -103,7 +105,9 @@ describe('photos', () => {
 
     addPhotos(app, createPhotos(2, FIVE_MEGABYTES + 1));
 
-    expect(await screen.findByText('2 photos weren’t added. A photo can be at most 5 MB.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('2 photos weren’t added. A photo can be at most 5 MB.'),
+    ).toBeOnTheScreen();
     expect(app.api.getRequests(UPLOAD_ROUTE)).toEqual([]);
   });
 
@@ -159,6 +163,8 @@ describe('photos', () => {
 
     pressButton('Add photos');
 
-    expect(await screen.findByText('HomeRounds isn’t allowed to open your photos.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('HomeRounds isn’t allowed to open your photos.'),
+    ).toBeOnTheScreen();
   });
 });

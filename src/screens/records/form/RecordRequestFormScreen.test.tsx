@@ -5,7 +5,9 @@ import { createAssignedRequestDetail } from '../../../../dev/InMemoryApi/fixture
 import { pickDateTime, renderScreen, setOnline } from '../../../../dev/jest/render';
 
 function renderForm(api = new InMemoryApi()) {
-  api.managerData.requests.push(createAssignedRequestDetail({ id: 'request-1', status: 'completed' }));
+  api.managerData.requests.push(
+    createAssignedRequestDetail({ id: 'request-1', status: 'completed' }),
+  );
   return renderScreen('RecordRequestForm', { visitRequestId: 'request-1' }, { api });
 }
 

@@ -7,7 +7,12 @@ import { renderApp, renderScreen, setOnline } from '../../../../dev/jest/render'
 
 function createApi(api = new InMemoryApi()) {
   api.recordsData.records = [
-    createRecord({ id: 'overdue', patientName: 'Rosa Medina', dueDate: '2027-01-09', isOverdue: true }),
+    createRecord({
+      id: 'overdue',
+      patientName: 'Rosa Medina',
+      dueDate: '2027-01-09',
+      isOverdue: true,
+    }),
     createRecord({ id: 'pending', patientName: 'June Whitaker', dueDate: '2027-01-12' }),
     createRecord({ id: 'declined', patientName: 'Arthur Boone', status: 'declined' }),
   ];
@@ -18,9 +23,9 @@ it('groups overdue, pending and answered record requests', async () => {
   await renderScreen('Home', { list: 'records' }, { api: createApi() });
 
   await screen.findByText('Overdue · 1');
-  expect(screen.getAllByText(/ · 1$|^Answered$|overdue$|^Due /).map((text) => text.children[0])).toEqual([
-    'Overdue · 1', '2 days overdue', 'Pending · 1', 'Due tomorrow', 'Answered',
-  ]);
+  expect(
+    screen.getAllByText(/ · 1$|^Answered$|overdue$|^Due /).map((text) => text.children[0]),
+  ).toEqual(['Overdue · 1', '2 days overdue', 'Pending · 1', 'Due tomorrow', 'Answered']);
 });
 
 it('shows the pending count on the provider’s switch', async () => {
