@@ -2,14 +2,16 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type TeamMemberDetail, useSetVerifiedSkillsMutation } from '../../api';
+import { api, type TeamMemberDetail, useSetVerifiedSkillsMutation } from '../../api';
 import { Button, CheckRow, ListGroup, Notice, Section, ThemedText } from '../../components';
 import { useDiscardGuard, useSubmit } from '../../hooks';
+import { useAppDispatch } from '../../store';
 
 type SkillVerificationProps = { member: TeamMemberDetail };
 
 export function SkillVerification({ member }: SkillVerificationProps) {
   const { t } = useTranslation('admin');
+  const dispatch = useAppDispatch();
   // Only the ticks that the admin changed, so that a refetch cannot undo them.
   const [choices, setChoices] = useState<ReadonlyMap<string, boolean>>(new Map());
   const isVerified = (skill: string): boolean => member.verifiedSkills.includes(skill);
@@ -23,7 +25,14 @@ export function SkillVerification({ member }: SkillVerificationProps) {
         userId: member.id,
         verifiedSkillsInput: { verifiedSkills: member.skills.filter(isTicked) },
       }).unwrap(),
-    { successMessage: t('member.skillsSaved'), onSuccess: () => setChoices(new Map()) },
+    {
+      successMessage: t('member.skillsSaved'),
+      onSuccess: (savedMember) => {
+        // Without this, the old ticks would show until the refetch arrives.
+        dispatch(api.util.updateQueryData('getTeamMember', { userId: member.id }, () => savedMember));
+        setChoices(new Map());
+      },
+    },
   );
 
   if (member.skills.length === 0) {

@@ -50,13 +50,14 @@ export function useTeamOverview(q: string, isPolled = true): QueryState<TeamOver
     };
   }
 
+  const data = buildOverview();
   return {
-    data: buildOverview(),
+    data,
     error: queries.find(({ error }) => error !== undefined)?.error,
     isLoading: queries.some(({ isLoading }) => isLoading),
     isRefreshing: queries.some(({ isRefreshing }) => isRefreshing),
     refresh: () => queries.forEach(({ refresh }) => refresh()),
-    updatedAt: providers.updatedAt,
+    updatedAt: data && providers.updatedAt,
   };
 }
 
