@@ -1,13 +1,34 @@
 import {
-  confirmSheet, enterInviteCode, expectHeading, fillField, joinOrganisation, pressButton, readLinkToken, selectSetting, signIn, signUp,
+  confirmSheet,
+  enterInviteCode,
+  expectHeading,
+  fillField,
+  joinOrganisation,
+  pressButton,
+  readLinkToken,
+  selectSetting,
+  signIn,
+  signUp,
 } from './steps/auth';
 import { getMonitorRow } from './steps/monitor';
 import { sendInvites } from './steps/team';
-import { createAgency, createEmail, createMember, createProvider, createVisitRequest, expect, getMondayTime, PASSWORD, test } from './support';
+import {
+  createAgency,
+  createEmail,
+  createMember,
+  createProvider,
+  createVisitRequest,
+  expect,
+  getMondayTime,
+  PASSWORD,
+  test,
+} from './support';
 
 const NEW_PASSWORD = 'a newer passphrase';
 
-test('Acceptance check 1: a first sign-up lands on an empty Monitor with the create prompt', async ({ openApp }) => {
+test('Acceptance check 1: a first sign-up lands on an empty Monitor with the create prompt', async ({
+  openApp,
+}) => {
   const page = await openApp();
 
   await signUp(page, createEmail());
@@ -69,7 +90,10 @@ test('an invite link opened while signed in replaces the session', async ({ serv
   await expect(page.getByRole('button', { name: email })).toBeVisible();
 });
 
-test('a forgotten password is reset by e-mail, which signs the old phone out', async ({ server, openApp }) => {
+test('a forgotten password is reset by e-mail, which signs the old phone out', async ({
+  server,
+  openApp,
+}) => {
   const priya = await createProvider(await createAgency(server));
   const oldPhone = await openApp(priya);
   await expectHeading(oldPhone, 'Open requests');
@@ -116,7 +140,10 @@ test('a changed password signs the user in afterwards', async ({ server, openApp
   await expectHeading(page, 'Monitor');
 });
 
-test('closing an account hands its requests over and frees the address', async ({ server, openApp }) => {
+test('closing an account hands its requests over and frees the address', async ({
+  server,
+  openApp,
+}) => {
   const dana = await createAgency(server);
   const owen = await createMember(dana, 'case_manager');
   const request = await createVisitRequest(owen);

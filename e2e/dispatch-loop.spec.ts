@@ -5,7 +5,10 @@ import { createRequestInApp } from './steps/requestForm';
 import { addSuggestedSkill, openSkillList, sendInvites, verifySkill } from './steps/team';
 import { createEmail, expect, getMondayTime, test } from './support';
 
-test('a new organisation takes its first visit from request to completion', async ({ server, openApp }) => {
+test('a new organisation takes its first visit from request to completion', async ({
+  server,
+  openApp,
+}) => {
   test.slow();
   const nurseEmail = createEmail();
   const managerPage = await openApp();
@@ -25,11 +28,12 @@ test('a new organisation takes its first visit from request to completion', asyn
     await setUpProfile(nursePage);
   });
 
-  const request = await test.step('the case manager verifies the skill and requests a visit', async () => {
-    await verifySkill(managerPage, 'Priya Nair', 'Wound care');
-    await managerPage.getByRole('tab', { name: 'Monitor' }).click();
-    return { number: await createRequestInApp(managerPage) };
-  });
+  const request =
+    await test.step('the case manager verifies the skill and requests a visit', async () => {
+      await verifySkill(managerPage, 'Priya Nair', 'Wound care');
+      await managerPage.getByRole('tab', { name: 'Monitor' }).click();
+      return { number: await createRequestInApp(managerPage) };
+    });
 
   await test.step('the Monitor follows the nurse through the visit', async () => {
     const row = getMonitorRow(managerPage, request);

@@ -1,10 +1,38 @@
-import { confirmSheet, enterInviteCode, expectHeading, fillField, joinOrganisation, pressButton, selectSetting, signIn } from './steps/auth';
+import {
+  confirmSheet,
+  enterInviteCode,
+  expectHeading,
+  fillField,
+  joinOrganisation,
+  pressButton,
+  selectSetting,
+  signIn,
+} from './steps/auth';
 import { getMonitorRow } from './steps/monitor';
 import { getOpenRequests } from './steps/provider';
-import { addSuggestedSkill, openMember, openSkillList, openTeam, sendInvites, verifySkill } from './steps/team';
-import { advanceVisit, createAgency, createEmail, createMember, createProvider, createVisitRequest, expect, test } from './support';
+import {
+  addSuggestedSkill,
+  openMember,
+  openSkillList,
+  openTeam,
+  sendInvites,
+  verifySkill,
+} from './steps/team';
+import {
+  advanceVisit,
+  createAgency,
+  createEmail,
+  createMember,
+  createProvider,
+  createVisitRequest,
+  expect,
+  test,
+} from './support';
 
-test('a request reaches a provider once the admin verifies its skill', async ({ server, openApp }) => {
+test('a request reaches a provider once the admin verifies its skill', async ({
+  server,
+  openApp,
+}) => {
   const dana = await createAgency(server);
   const priya = await createProvider(dana, { verifiedSkills: [] });
   await createVisitRequest(dana);
@@ -17,7 +45,10 @@ test('a request reaches a provider once the admin verifies its skill', async ({ 
   await expect(getOpenRequests(priyaPage)).toHaveCount(1);
 });
 
-test('an admin adds, renames and removes skills, except one in use', async ({ server, openApp }) => {
+test('an admin adds, renames and removes skills, except one in use', async ({
+  server,
+  openApp,
+}) => {
   const dana = await createAgency(server);
   const priya = await createProvider(dana);
   await createVisitRequest(dana);
@@ -44,7 +75,10 @@ test('an admin adds, renames and removes skills, except one in use', async ({ se
   await expect(page.getByText("can't be removed while request #")).toBeVisible();
 });
 
-test('a deactivated provider sees "Account disabled" until reactivated', async ({ server, openApp }) => {
+test('a deactivated provider sees "Account disabled" until reactivated', async ({
+  server,
+  openApp,
+}) => {
   const dana = await createAgency(server);
   const priya = await createProvider(dana);
   const request = await createVisitRequest(dana);
@@ -63,7 +97,10 @@ test('a deactivated provider sees "Account disabled" until reactivated', async (
   await expect(getOpenRequests(priyaPage)).toHaveCount(1);
 });
 
-test("a deactivated case manager's requests go to the chosen successor", async ({ server, openApp }) => {
+test("a deactivated case manager's requests go to the chosen successor", async ({
+  server,
+  openApp,
+}) => {
   const dana = await createAgency(server);
   const request = await createVisitRequest(await createMember(dana, 'case_manager'));
   const ruth = await createMember(dana, 'case_manager', { displayName: 'Ruth Okafor' });
@@ -77,12 +114,17 @@ test("a deactivated case manager's requests go to the chosen successor", async (
   await expect(getMonitorRow(ruthPage, request)).toBeVisible();
 });
 
-test('sixty people are invited at once, then resent, revoked and sent a link', async ({ server, openApp }) => {
+test('sixty people are invited at once, then resent, revoked and sent a link', async ({
+  server,
+  openApp,
+}) => {
   const dana = await createAgency(server);
   const emails = Array.from({ length: 60 }, createEmail).sort();
   const [resentEmail, revokedEmail, sharedEmail] = emails as [string, string, string];
   const separators = [', ', ';', '\n', '\t'];
-  const pastedText = emails.map((email, index) => email + separators[index % separators.length]).join('');
+  const pastedText = emails
+    .map((email, index) => email + separators[index % separators.length])
+    .join('');
   const page = await openApp(dana);
 
   await sendInvites(page, `${pastedText} ${dana.email}, sam@lakeside`);
@@ -120,7 +162,10 @@ test('sixty people are invited at once, then resent, revoked and sent a link', a
   }).toPass();
 });
 
-test('an admin grants admin rights, and the new admin can take them back', async ({ server, openApp }) => {
+test('an admin grants admin rights, and the new admin can take them back', async ({
+  server,
+  openApp,
+}) => {
   const dana = await createAgency(server);
   const owen = await createMember(dana, 'case_manager');
   const [danaPage, owenPage] = [await openApp(dana), await openApp(owen)];
@@ -137,7 +182,10 @@ test('an admin grants admin rights, and the new admin can take them back', async
   await expect(danaPage.getByRole('tab', { name: 'Team' })).toHaveCount(0);
 });
 
-test('a case manager transfers all requests before leave, and an admin transfers them back', async ({ server, openApp }) => {
+test('a case manager transfers all requests before leave, and an admin transfers them back', async ({
+  server,
+  openApp,
+}) => {
   const dana = await createAgency(server);
   const owen = await createMember(dana, 'case_manager');
   const ruth = await createMember(dana, 'case_manager', { displayName: 'Ruth Okafor' });

@@ -55,3 +55,7 @@ export function toApiError(error: unknown): ApiError {
 export function hasErrorCode(error: ApiError | undefined, code: string): error is Refusal {
   return error?.kind === 'refused' && error.code === code;
 }
+
+export function getFieldError(error: ApiError, fieldName: string): string | undefined {
+  return error.kind === 'refused' ? error.fieldErrors?.[fieldName] : undefined;
+}

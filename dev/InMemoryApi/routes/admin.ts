@@ -1,5 +1,16 @@
 import type {
-  CreatedInvite, DeactivationPreview, InviteInput, InviteOutput, InvitePage, OrganisationOutput, SharedInvite, SkillListInput, TeamMemberDetail, TeamPage, TeamSection, VerifiedSkillsInput,
+  CreatedInvite,
+  DeactivationPreview,
+  InviteInput,
+  InviteOutput,
+  InvitePage,
+  OrganisationOutput,
+  SharedInvite,
+  SkillListInput,
+  TeamMemberDetail,
+  TeamPage,
+  TeamSection,
+  VerifiedSkillsInput,
 } from '../../../src/api';
 import { createDeactivationPreview, createInvite } from '../fixtures/team';
 import type { RegisterRoutes } from '../SessionRouter';
@@ -29,7 +40,9 @@ export const registerAdminRoutes: RegisterRoutes<AdminData> = (router) => {
   }
 
   router.on<TeamPage>('GET /team', ({ query }) => {
-    const matches = data.members.filter(({ displayName }) => displayName.includes(query.q as string));
+    const matches = data.members.filter(({ displayName }) =>
+      displayName.includes(query.q as string),
+    );
     const getSection = (name: TeamSection) => matches.filter(({ section }) => section === name);
     return {
       items: getSection(query.section as TeamSection),
@@ -42,7 +55,9 @@ export const registerAdminRoutes: RegisterRoutes<AdminData> = (router) => {
       },
     };
   });
-  router.on('GET /team/:id', ({ pathParams }) => data.members.find(({ id }) => id === pathParams.id));
+  router.on('GET /team/:id', ({ pathParams }) =>
+    data.members.find(({ id }) => id === pathParams.id),
+  );
   router.on<unknown, VerifiedSkillsInput>('PUT /team/:id/verified-skills', ({ pathParams, body }) =>
     updateMember(pathParams.id, body),
   );
@@ -62,7 +77,10 @@ export const registerAdminRoutes: RegisterRoutes<AdminData> = (router) => {
     return { ...router.getSignedInAccount(), ...shareInvite(invite) };
   });
   router.on('POST /invites/:id/link', ({ pathParams }) =>
-    data.invites.filter(({ id }) => id === pathParams.id).map(shareInvite).at(0),
+    data.invites
+      .filter(({ id }) => id === pathParams.id)
+      .map(shareInvite)
+      .at(0),
   );
   router.on('DELETE /invites/:id', ({ pathParams }) => {
     data.invites = data.invites.filter(({ id }) => id !== pathParams.id);

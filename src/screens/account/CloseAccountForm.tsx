@@ -7,7 +7,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { type DeactivationPreview, useCloseAccountMutation } from '../../api';
+import { type DeactivationPreview, getFieldError, useCloseAccountMutation } from '../../api';
 import { Card, DetailRow, FormTextField } from '../../components';
 import { useSession, useSubmit } from '../../hooks';
 import { signOut, useAppDispatch } from '../../store';
@@ -36,7 +36,7 @@ export function CloseAccountForm({ preview }: CloseAccountFormProps) {
       successMessage: t('closeAccount.done'),
       onSuccess: () => dispatch(signOut()),
       onError: (error) => {
-        const message = error.kind === 'refused' ? error.fieldErrors?.password : undefined;
+        const message = getFieldError(error, 'password');
         if (message !== undefined) {
           setIsConfirming(false);
           form.setError('password', { message });

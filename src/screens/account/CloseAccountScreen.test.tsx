@@ -20,7 +20,11 @@ describe('CloseAccountScreen', () => {
   it('returns to the password field when the password is wrong', async () => {
     const { api } = await renderScreen('CloseAccount', undefined);
     const message = 'That isn’t your current password.';
-    api.refuse('POST /me/close', 422, { code: 'invalid', message, fieldErrors: { password: message } });
+    api.refuse('POST /me/close', 422, {
+      code: 'invalid',
+      message,
+      fieldErrors: { password: message },
+    });
     await fillFields({ Password: 'wrong' });
 
     await pressButton('Continue');

@@ -6,7 +6,9 @@ import { fillFields, pressButton } from '../../../dev/jest/interactions';
 import { renderScreen } from '../../../dev/jest/render';
 
 const renderInvitePeople = () =>
-  renderScreen('InvitePeople', undefined, { api: new InMemoryApi(createManagerAccount({ isAdmin: true })) });
+  renderScreen('InvitePeople', undefined, {
+    api: new InMemoryApi(createManagerAccount({ isAdmin: true })),
+  });
 
 async function sendInvites(emails) {
   await fillFields({ 'E-mail addresses': emails });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { BulkInviteResult } from '../../api';
+import { type BulkInviteResult, getFieldError } from '../../api';
 import { CheckRow, Field, FormTextField, ListGroup } from '../../components';
 import { useDiscardGuard, useFormSubmit } from '../../hooks';
 import { VERBATIM_INPUT_PROPS } from '../auth/fields';
@@ -23,7 +23,7 @@ export function InvitePeopleScreen() {
   const submission = useFormSubmit(form, useSendInvites(), {
     onSuccess: setResults,
     onError: (error) => {
-      const message = error.kind === 'refused' ? error.fieldErrors?.email : undefined;
+      const message = getFieldError(error, 'email');
       if (message !== undefined) {
         form.setError('emails', { message });
       }

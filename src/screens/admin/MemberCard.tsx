@@ -1,3 +1,4 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,7 @@ import {
   SummaryRow,
 } from '../../components';
 import { useSession, useTimeContext } from '../../hooks';
-import { buildPhoneUrl, formatDate, formatPhone, joinDetails } from '../../utils';
+import { buildPhoneUrl, formatDate, formatPhone } from '../../utils';
 import { MemberBadge } from './MemberBadge';
 import { formatMemberRole } from './teamLabels';
 
@@ -30,10 +31,7 @@ export function MemberCard({ member }: MemberCardProps) {
       <SummaryRow
         leading={<Avatar name={displayName} />}
         title={displayName}
-        subtitle={joinDetails(
-          formatMemberRole(member),
-          t('member.joined', { date: formatDate(member.createdAt, timeContext) }),
-        )}
+        subtitle={formatMemberRole(member)}
         badge={(!member.active || member.isAdmin) && <MemberBadge member={member} />}
         trailing={
           phone !== null && (
@@ -51,6 +49,10 @@ export function MemberCard({ member }: MemberCardProps) {
       {phone !== null && (
         <DetailRow icon={Phone} text={formatPhone(phone, organisation.phoneRegion)} />
       )}
+      <DetailRow
+        icon={CalendarDays}
+        text={t('member.joined', { date: formatDate(member.createdAt, timeContext) })}
+      />
     </Card>
   );
 }

@@ -6,7 +6,9 @@ import { fillFields, pressButton } from '../../../dev/jest/interactions';
 import { renderScreen } from '../../../dev/jest/render';
 
 const renderSkillList = () =>
-  renderScreen('SkillList', undefined, { api: new InMemoryApi(createManagerAccount({ isAdmin: true })) });
+  renderScreen('SkillList', undefined, {
+    api: new InMemoryApi(createManagerAccount({ isAdmin: true })),
+  });
 
 describe('SkillListScreen', () => {
   it('keeps the first suggestion when a second is added before /me answers', async () => {
@@ -18,7 +20,12 @@ describe('SkillListScreen', () => {
     await pressButton('Add Gait training');
 
     await screen.findByRole('button', { name: 'Rename Gait training' });
-    expect(api.account.organisation.skills).toEqual(['Wound care', 'IV therapy', 'Blood draw', 'Gait training']);
+    expect(api.account.organisation.skills).toEqual([
+      'Wound care',
+      'IV therapy',
+      'Blood draw',
+      'Gait training',
+    ]);
   });
 
   it('does not suggest a listed skill', async () => {

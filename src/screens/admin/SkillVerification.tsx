@@ -29,7 +29,9 @@ export function SkillVerification({ member }: SkillVerificationProps) {
       successMessage: t('member.skillsSaved'),
       onSuccess: (savedMember) => {
         // Without this, the old ticks would show until the refetch arrives.
-        dispatch(api.util.updateQueryData('getTeamMember', { userId: member.id }, () => savedMember));
+        dispatch(
+          api.util.updateQueryData('getTeamMember', { userId: member.id }, () => savedMember),
+        );
         setChoices(new Map());
       },
     },

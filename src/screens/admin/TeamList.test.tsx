@@ -16,7 +16,11 @@ const renderTeam = (api) => renderScreen('Home', { list: 'team' }, { api });
 
 const createProviders = (count) =>
   Array.from({ length: count }, (_value, index) =>
-    createTeamMember({ id: `provider-${index}`, displayName: `Nurse ${index}`, section: 'providers' }),
+    createTeamMember({
+      id: `provider-${index}`,
+      displayName: `Nurse ${index}`,
+      section: 'providers',
+    }),
   );
 
 describe('TeamList', () => {

@@ -2,7 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { InMemoryApi } from '../../../dev/InMemoryApi';
 import { createManagerAccount } from '../../../dev/InMemoryApi/fixtures/accounts';
-import { createDeactivationPreview, createTeamManager, createTeamMember } from '../../../dev/InMemoryApi/fixtures/team';
+import {
+  createDeactivationPreview,
+  createTeamManager,
+  createTeamMember,
+} from '../../../dev/InMemoryApi/fixtures/team';
 import { pressButton, pressSheetButton } from '../../../dev/jest/interactions';
 import { renderScreen } from '../../../dev/jest/render';
 
@@ -26,7 +30,10 @@ describe('TeamMemberScreen', () => {
 
   it('keeps the ticks after a refused save', async () => {
     const { api } = await renderMember(createTeamMember());
-    api.refuse('PUT /team/:id/verified-skills', 503, { code: 'unavailable', message: 'Try later.' });
+    api.refuse('PUT /team/:id/verified-skills', 503, {
+      code: 'unavailable',
+      message: 'Try later.',
+    });
     fireEvent.press(await screen.findByRole('checkbox', { name: /IV therapy/ }));
 
     await pressButton('Save verified skills');
@@ -53,7 +60,10 @@ describe('TeamMemberScreen', () => {
   });
 
   it('does not deactivate a case manager with unfinished requests until a successor is chosen', async () => {
-    const preview = createDeactivationPreview({ requiresSuccessor: true, unfinishedRequestCount: 3 });
+    const preview = createDeactivationPreview({
+      requiresSuccessor: true,
+      unfinishedRequestCount: 3,
+    });
     await renderMember(createTeamManager(), preview);
 
     await pressButton('Deactivate');

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.cardPadding,
-    paddingBottom: spacing.xxs,
+    paddingBottom: spacing.xs,
   },
   search: { flex: 1 },
 });

@@ -7,7 +7,8 @@ import { renderScreen } from '../../../dev/jest/render';
 
 const EXPIRED_REFUSAL = { code: 'invite_expired', message: 'This invite has expired.' };
 
-const openInviteLink = (api) => renderScreen('AcceptInvite', { inviteToken: 'a1b2' }, { api, isSignedIn: false });
+const openInviteLink = (api) =>
+  renderScreen('AcceptInvite', { inviteToken: 'a1b2' }, { api, isSignedIn: false });
 
 describe('AcceptInviteScreen', () => {
   it('requires a role when the invite leaves it open', async () => {

@@ -24,7 +24,11 @@ export function InviteFailure({ error, onRetry, onEnterCode }: InviteFailureProp
     return <ErrorState message={error.message} onRetry={onRetry} />;
   }
   return (
-    <EmptyState icon={MailX} title={t('invite.unusable')} message={error.message}>
+    <EmptyState
+      icon={MailX}
+      title={t('invite.unusable')}
+      message={error.fieldErrors?.inviteToken ?? error.message}
+    >
       {isUsed && isSignedOut && (
         <Button label={t('invite.goToSignIn')} onPress={() => navigation.popTo('SignIn')} />
       )}

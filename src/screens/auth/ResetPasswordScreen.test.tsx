@@ -15,8 +15,15 @@ describe('ResetPasswordScreen', () => {
   });
 
   it('offers a new link when this one has expired', async () => {
-    const { api } = await renderScreen('ResetPassword', { resetToken: 'c7' }, { isSignedIn: false });
-    api.refuse('POST /auth/reset-password', 404, { code: 'reset_token_invalid', message: 'This reset link has expired.' });
+    const { api } = await renderScreen(
+      'ResetPassword',
+      { resetToken: 'c7' },
+      { isSignedIn: false },
+    );
+    api.refuse('POST /auth/reset-password', 404, {
+      code: 'reset_token_invalid',
+      message: 'This reset link has expired.',
+    });
     await fillFields({ 'New password': TEST_PASSWORD });
     await pressButton('Save and sign in');
     await screen.findByText('This reset link has expired.');

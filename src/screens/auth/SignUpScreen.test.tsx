@@ -12,7 +12,8 @@ const FIELDS = {
   'Organisation name': 'Lakeside Home Health',
 };
 
-const renderSignUp = (api = new InMemoryApi()) => renderScreen('SignUp', undefined, { api, isSignedIn: false });
+const renderSignUp = (api = new InMemoryApi()) =>
+  renderScreen('SignUp', undefined, { api, isSignedIn: false });
 
 async function submitSignUp(api) {
   await fillFields(FIELDS);
@@ -25,7 +26,10 @@ describe('SignUpScreen', () => {
   it("sends the device's timezone and region by default", async () => {
     const { api } = await renderSignUp();
 
-    expect(await submitSignUp(api)).toMatchObject({ timezone: 'America/New_York', phoneRegion: 'US' });
+    expect(await submitSignUp(api)).toMatchObject({
+      timezone: 'America/New_York',
+      phoneRegion: 'US',
+    });
   });
 
   it('sends the chosen country', async () => {

@@ -13,6 +13,9 @@ describe('buildTimezoneOptions', () => {
   });
 
   it("adds the device's timezone when it is an unlisted alias", () => {
-    expect(buildTimezoneOptions(TIMEZONES, 'Asia/Calcutta')).toContainEqual({ value: 'Asia/Calcutta', label: 'Calcutta time' });
+    expect(buildTimezoneOptions(TIMEZONES, 'Asia/Calcutta')).toContainEqual({
+      value: 'Asia/Calcutta',
+      label: 'Calcutta time',
+    });
   });
 });
