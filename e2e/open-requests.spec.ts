@@ -1,0 +1,176 @@
+import type { Page } from '@playwright/test';
+
+import type { Place } from '../src/api/generated';
+import { getOpenRequests, openAcceptSheet, openMyVisits } from './steps/provider';
+import { createRequestInApp, LISTED_ADDRESS } from './steps/requestForm';
+import {
+  advanceVisit,
+  createAgency,
+  createProvider,
+  createVisitRequest,
+  expect,
+  getCoordinatesAt,
+  getMondayTime,
+  test,
+  type TestUser,
+} from './support';
+
+/** Creates the default nurse with her base `distanceKm` north of LISTED_ADDRESS. */
+async function createProviderAtDistance(admin: TestUser, distanceKm: number): Promise<TestUser> {
+  const [{ lat, lng }] = await admin.api.get<[Place]>(
+    `/places?q=${encodeURIComponent(LISTED_ADDRESS)}`,
+  );
+  const latitudeOffset = getCoordinatesAt(distanceKm).lat - getCoordinatesAt(0).lat;
+  return createProvider(admin, { baseLat: lat + latitudeOffset, baseLng: lng });
+}
+
+/** Holds each page's accept call until every page has made one, so that they race on the server. */
+async function synchronizeAccepts(pages: Page[]): Promise<void> {
+  const continuations: (() => Promise<void>)[] = [];
+  for (const page of pages) {
+    await page.route('**/accept', async (route) => {
+      continuations.push(() => route.continue());
+      if (continuations.length === pages.length) {
+        await Promise.all(continuations.map((continueRequest) => continueRequest()));
+      }
+    });
+  }
+}
+
+test('Acceptance check 3: a matching request 5 km away is listed with its distance', async ({
+  server,
+  openApp,
+}) => {
+  const dana = await createAgency(server);
+  const priya = await createProviderAtDistance(dana, 5);
+
+  await createRequestInApp(await openApp(dana));
+
+  await expect(getOpenRequests(await openApp(priya))).toHaveText([
+    /Today, 10:00 – 11:00 AM\s*5 km.*Wound care/,
+  ]);
+});
+
+test('Acceptance check 3: requests sort by urgency, then start, then distance', async ({
+  server,
+  openApp,
+}) => {
+  const dana = await createAgency(server);
+  const priya = await createProvider(dana);
+  const afternoon = { windowStart: getMondayTime('14:00'), windowEnd: getMondayTime('15:00') };
+  await createVisitRequest(dana, { ...afternoon, ...getCoordinatesAt(1) });
+  await createVisitRequest(dana, getCoordinatesAt(7));
+  await createVisitRequest(dana, getCoordinatesAt(3));
+  await createVisitRequest(dana, { ...afternoon, ...getCoordinatesAt(9), urgency: 'urgent' });
+
+  const page = await openApp(priya);
+
+  await expect(getOpenRequests(page)).toHaveText([/9 km.*Urgent/, /3 km/, /7 km/, /1 km/]);
+});
+
+test('Acceptance check 4: a request 20 km away is not listed', async ({ server, openApp }) => {
+  const dana = await createAgency(server);
+  const priya = await createProviderAtDistance(dana, 20);
+
+  await createRequestInApp(await openApp(dana));
+
+  await expect((await openApp(priya)).getByText('No matching requests')).toBeVisible();
+});
+
+test('Acceptance check 5: of two competing accepts, one succeeds and one sees "Already taken"', async ({
+  server,
+  openApp,
+}) => {
+  const dana = await createAgency(server);
+  const providers = [
+    await createProvider(dana),
+    await createProvider(dana, { displayName: 'Grace Liu' }),
+  ];
+  await createVisitRequest(dana);
+  const pages = await Promise.all(providers.map((provider) => openApp(provider)));
+  await synchronizeAccepts(pages);
+
+  const outcomes = await Promise.all(
+    pages.map(async (page) => {
+      const sheet = await openAcceptSheet(page);
+      await sheet.getByRole('button', { name: 'Accept visit' }).click();
+      return page.getByText(/^(Visit accepted\..*|Already taken)$/).textContent();
+    }),
+  );
+
+  expect(outcomes.sort()).toEqual(['Already taken', 'Visit accepted. It’s in My visits.']);
+  for (const page of pages) {
+    await expect(page.getByText('No matching requests')).toBeVisible();
+  }
+});
+
+test('a hint counts the requests beyond the radius and leads to widening it', async ({
+  server,
+  openApp,
+}) => {
+  const dana = await createAgency(server);
+  const priya = await createProvider(dana, {
+    skills: ['Wound care', 'Catheter care'],
+    verifiedSkills: ['Wound care'],
+  });
+  await createVisitRequest(dana, getCoordinatesAt(20));
+  await createVisitRequest(dana, { requiredSkills: ['Catheter care'] });
+  const page = await openApp(priya);
+  await expect(page.getByText('1 needs Catheter care, which is not verified yet')).toBeVisible();
+
+  await page.getByRole('button', { name: '1 more within 25 km' }).click();
+  await page.getByRole('button', { name: 'Save profile' }).click();
+
+  await expect(getOpenRequests(page)).toHaveText([/20 km/]);
+});
+
+test('the accept sheet confirms that a visit fits between two others', async ({
+  server,
+  openApp,
+}) => {
+  const dana = await createAgency(server);
+  const priya = await createProvider(dana);
+  for (const [start, end] of [
+    ['08:00', '09:00'],
+    ['13:00', '14:00'],
+  ] as const) {
+    const window = { windowStart: getMondayTime(start), windowEnd: getMondayTime(end) };
+    await advanceVisit(
+      priya,
+      await createVisitRequest(dana, { ...window, ...getCoordinatesAt(0) }),
+      'accept',
+    );
+  }
+  await createVisitRequest(dana);
+
+  const sheet = await openAcceptSheet(await openApp(priya));
+
+  await expect(sheet).toContainText(
+    'Fits your day: about 10 min from your previous visit, and in time for the next.',
+  );
+});
+
+test('the accept sheet warns of an unreachable visit and still allows it', async ({
+  server,
+  openApp,
+}) => {
+  const dana = await createAgency(server);
+  const priya = await createProvider(dana);
+  await advanceVisit(priya, await createVisitRequest(dana, getCoordinatesAt(-9)), 'accept');
+  await createVisitRequest(dana, {
+    ...getCoordinatesAt(9),
+    windowStart: getMondayTime('10:45'),
+    windowEnd: getMondayTime('11:00'),
+  });
+  const page = await openApp(priya);
+
+  const sheet = await openAcceptSheet(page);
+  await expect(sheet).toContainText(
+    'You may arrive late: it’s about 35 min from your previous visit.',
+  );
+  await sheet.getByRole('button', { name: 'Accept visit' }).click();
+
+  await expect(sheet).toBeHidden();
+  await openMyVisits(page);
+  await expect(page.getByTestId('visit')).toHaveCount(2);
+});
