@@ -35,7 +35,12 @@ export function createProfileSchema(phoneRegion: string) {
       baseAddress: z
         .custom<AddressValue>()
         .transform(({ place }) => place)
-        .pipe(z.custom<Place>((place) => place !== null, t('baseAddressRequired'))),
+        .pipe(
+          z.custom<Place>((place) => place !== null, {
+            error: t('baseAddressRequired'),
+            abort: false,
+          }),
+        ),
       radiusKm: z.number(),
       availability: z.custom<AvailabilitySlot[]>(),
     })
