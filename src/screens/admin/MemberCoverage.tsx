@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { TeamMemberDetail } from '../../api';
 import { Card, DetailRow, Section } from '../../components';
-import { formatRange, getDayRanges, WEEKDAYS } from '../provider/profile/availability';
+import { WEEKDAYS } from '../common';
+import { formatRange, getDayRanges } from '../provider/profile/availability';
 
 type MemberCoverageProps = { member: TeamMemberDetail };
 

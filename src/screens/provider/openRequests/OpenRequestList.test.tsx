@@ -6,7 +6,7 @@ import {
   createTravelFeasibility,
 } from '../../../../dev/InMemoryApi/fixtures/provider';
 import { createProviderApi, pressButton } from '../../../../dev/jest/provider';
-import { renderApp, setOnline } from '../../../../dev/jest/render';
+import { renderApp, renderScreen, setOnline } from '../../../../dev/jest/render';
 
 const ACCEPT_ROUTE = 'POST /requests/:id/accept';
 const SERIES_ROUTE = 'POST /requests/:id/accept-series';
@@ -77,6 +77,14 @@ describe('Open requests', () => {
 });
 
 describe('Accept sheet', () => {
+  it('opens for the request that a notification links to', async () => {
+    const api = createProviderApi({ openRequests: [createOpenRequest()] });
+
+    await renderScreen('Home', { list: 'open', previewRequestId: 'request-1' }, { api });
+
+    expect(await screen.findByRole('button', { name: 'Accept visit' })).toBeOnTheScreen();
+  });
+
   it('moves an accepted request to My visits', async () => {
     await openSheet();
 

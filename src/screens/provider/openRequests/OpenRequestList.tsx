@@ -21,6 +21,7 @@ import { AcceptSheet } from './AcceptSheet';
 import { MatchHintList } from './MatchHintList';
 import { OpenRequestCard } from './OpenRequestCard';
 import { SkippedVisitsSheet } from './SkippedVisitsSheet';
+import { useLinkedRequest } from './useLinkedRequest';
 
 export function OpenRequestList() {
   const { t } = useTranslation('provider');
@@ -30,6 +31,7 @@ export function OpenRequestList() {
   const { data: profile } = useProviderProfile();
   const [selectedRequest, setSelectedRequest] = useState<OpenRequest | null>(null);
   const [partialAcceptance, setPartialAcceptance] = useState<SeriesAcceptance | null>(null);
+  useLinkedRequest(setSelectedRequest);
 
   const renderItem = useCallback(
     ({ item }: { item: OpenRequest }) => (
@@ -81,6 +83,7 @@ export function OpenRequestList() {
       </QueryView>
       {selectedRequest && (
         <AcceptSheet
+          key={selectedRequest.id}
           listedRequest={selectedRequest}
           onClose={() => setSelectedRequest(null)}
           onPartialAcceptance={setPartialAcceptance}

@@ -7,13 +7,8 @@ import { Card, Field, Notice, Section } from '../../../components';
 import { useSession } from '../../../hooks';
 import { spacing } from '../../../theme';
 import { formatTimezone } from '../../../utils';
-import {
-  getDayRanges,
-  type MinuteRange,
-  replaceDayRanges,
-  type Weekday,
-  WEEKDAYS,
-} from './availability';
+import { WEEKDAYS } from '../../common';
+import { getDayRanges, type MinuteRange, replaceDayRanges, type Weekday } from './availability';
 import { DayRow } from './DayRow';
 import { DaySheet } from './DaySheet';
 

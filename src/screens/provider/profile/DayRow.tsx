@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
-  hours: { width: '38%' },
+  hours: { width: 96 },
 });

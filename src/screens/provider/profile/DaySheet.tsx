@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ChipGroup, Field, Sheet } from '../../../components';
+import { WEEKDAYS } from '../../common';
 import {
   MAX_SLOTS_PER_DAY,
   type MinuteRange,
   suggestNextRange,
   type Weekday,
-  WEEKDAYS,
 } from './availability';
 import { RangeEditor } from './RangeEditor';
 

@@ -5,14 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { ProviderProfileOutput } from '../../../api';
 import { Card, FormTextField, Section, SelectField, Stepper } from '../../../components';
 import { formatDistance } from '../../../utils';
-import { AddressField } from '../../common';
+import { AddressField, PROVIDER_TYPES } from '../../common';
 import { AvailabilityField } from './AvailabilityField';
-import {
-  MAX_RADIUS_KM,
-  MIN_RADIUS_KM,
-  OTHER_TYPE_CHARACTER_LIMIT,
-  PROVIDER_TYPES,
-} from './profileSchema';
+import { MAX_RADIUS_KM, MIN_RADIUS_KM, OTHER_TYPE_CHARACTER_LIMIT } from './profileSchema';
 import { SkillsField } from './SkillsField';
 import type { ProfileControl } from './useProfileForm';
 

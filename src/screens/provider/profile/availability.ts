@@ -3,11 +3,10 @@ import { Duration } from 'luxon';
 import type { AvailabilitySlot } from '../../../api';
 import { i18next } from '../../../localization';
 import { formatMinuteOfDay, formatMinuteRange } from '../../../utils';
+import { WEEKDAYS } from '../../common';
 
 export const MINUTES_PER_DAY = 1440;
 export const MAX_SLOTS_PER_DAY = 10;
-/** In display order. 0 is Sunday. */
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0] as const;
 const FIRST_RANGE: MinuteRange = { startMinute: 480, endMinute: 960 };
 const ADDED_RANGE_GAP_MIN = 60;
 const ADDED_RANGE_LENGTH_MIN = 180;

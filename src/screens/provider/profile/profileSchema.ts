@@ -5,17 +5,15 @@ import type {
   Place,
   ProviderProfileInput,
   ProviderProfileOutput,
-  ProviderType,
 } from '../../../api';
 import { i18next } from '../../../localization';
 import { formatPhone, parsePhone } from '../../../utils';
-import type { AddressValue } from '../../common';
+import { type AddressValue, PROVIDER_TYPES } from '../../common';
 
 export const MIN_RADIUS_KM = 1;
 export const MAX_RADIUS_KM = 100;
 const DEFAULT_RADIUS_KM = 15;
 export const OTHER_TYPE_CHARACTER_LIMIT = 60;
-export const PROVIDER_TYPES: ProviderType[] = ['nurse', 'doctor', 'physical_therapist', 'other'];
 
 export type ProfileValues = z.input<ReturnType<typeof createProfileSchema>>;
 
