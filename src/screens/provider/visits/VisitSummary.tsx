@@ -44,5 +44,5 @@ export function VisitSummary({ visit, isDayShown = false }: VisitSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  badges: { alignItems: 'flex-end', gap: spacing.xs },
+  badges: { alignItems: 'flex-start', gap: spacing.xs },
 });
