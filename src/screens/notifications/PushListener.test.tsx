@@ -31,6 +31,19 @@ it('opens the record request of a pressed notification', async () => {
   expect(await screen.findByText('Insurance claim')).toBeOnTheScreen();
 });
 
+it('opens the target of the press that launched the app', async () => {
+  const api = new InMemoryApi(createProviderAccount());
+  const services = createFakeServices(api);
+  jest.spyOn(services.localNotifications, 'onPress').mockImplementation((listener) => {
+    listener(createNotification({ kind: 'request_cancelled' }));
+    return jest.fn();
+  });
+
+  await renderApp({ api, services });
+
+  expect(await screen.findByRole('heading', { name: 'My visits' })).toBeOnTheScreen();
+});
+
 it('clears local notifications when the session ends', async () => {
   const { services } = await renderApp();
   services.pushService.emit(createNotification());

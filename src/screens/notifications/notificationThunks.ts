@@ -6,6 +6,19 @@ import { navigationRef } from '../../navigation';
 import { type AppThunk, selectToken } from '../../store';
 import { resolveNotificationTarget } from './notificationTarget';
 
+/** A press that launches the app arrives before the navigator has mounted. */
+function waitForNavigator(): Promise<void> {
+  if (navigationRef.isReady()) {
+    return Promise.resolve();
+  }
+  return new Promise((resolve) => {
+    const unsubscribe = navigationRef.addListener('ready', () => {
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
 export function markNotificationRead(notificationId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     void services.localNotifications.dismiss(notificationId);
@@ -21,6 +34,7 @@ export function openNotification(item: NotificationItem): AppThunk<Promise<void>
       dispatch(markNotificationRead(item.id)).catch(() => undefined);
     }
     const { action, isSubjectUnavailable } = await dispatch(resolveNotificationTarget(item));
+    await waitForNavigator();
     if (token !== selectToken(getState())) {
       return;
     }

@@ -41,12 +41,16 @@ it('delivers the press that launched the app to a later listener', async () => {
   expect(listener.mock.calls).toEqual([[item]]);
 });
 
-it('delivers a background press and ignores a dismissal', async () => {
+it('delivers a press once, and ignores a dismissal', async () => {
   const listener = jest.fn();
   createLocalNotifications().onPress(listener);
   const emitEvent = mockNotifee.onBackgroundEvent.mock.lastCall?.[0];
 
-  await emitEvent?.({ type: EventType.DISMISSED, detail: { notification } });
+  await emitEvent?.({
+    type: EventType.DISMISSED,
+    detail: { notification: { data: { item: '{}' } } },
+  });
+  await emitEvent?.({ type: EventType.PRESS, detail: { notification } });
   await emitEvent?.({ type: EventType.PRESS, detail: { notification } });
 
   expect(listener.mock.calls).toEqual([[item]]);

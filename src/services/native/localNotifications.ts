@@ -22,6 +22,7 @@ function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
 export function createLocalNotifications(): LocalNotifications {
   let pressListener: ((item: NotificationItem) => void) | null = null;
   let pendingItem: NotificationItem | null = null;
+  let lastPressedJson = '';
 
   function deliverPendingPress(): void {
     if (pressListener !== null && pendingItem !== null) {
@@ -32,7 +33,9 @@ export function createLocalNotifications(): LocalNotifications {
 
   function recordPress(notification: Notification | undefined): void {
     const json = notification?.data?.item;
-    if (typeof json === 'string') {
+    // The press that launches the app is both an event and the initial notification.
+    if (typeof json === 'string' && json !== lastPressedJson) {
+      lastPressedJson = json;
       pendingItem = JSON.parse(json) as NotificationItem;
       deliverPendingPress();
     }
