@@ -1,8 +1,7 @@
-import { getMonitorRow, getTimelineEntries, openRequest } from './steps/monitor';
+import { createOpenVisit, getMonitorRow, getTimelineEntries, openRequest } from './steps/monitor';
 import {
   advanceVisit,
   createAgency,
-  createProvider,
   createVisitRequest,
   expect,
   getMondayTime,
@@ -15,9 +14,7 @@ test('Acceptance check 6: an accepted visit that is not en route 25 minutes befo
   server,
   openApp,
 }) => {
-  const dana = await createAgency(server);
-  const priya = await createProvider(dana);
-  const request = await createVisitRequest(dana);
+  const { dana, priya, request } = await createOpenVisit(server);
   await advanceVisit(priya, request, 'accept');
   await server.setServerTime(getMondayTime('09:35'));
 

@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { getMonitorRow, getTimelineEntries, openRequest, selectMoreAction } from './steps/monitor';
+import {
+  createOpenVisit,
+  getMonitorRow,
+  getTimelineEntries,
+  openRequest,
+  selectMoreAction,
+} from './steps/monitor';
 import { acceptVisit, getOpenRequests, openMarkMissedSheet, openMyVisits } from './steps/provider';
 import { pickDateTime } from './steps/requestForm';
 import {
@@ -32,9 +38,7 @@ test('the patient is not home: the nurse marks the visit missed, and the case ma
   server,
   openApp,
 }) => {
-  const dana = await createAgency(server);
-  const priya = await createProvider(dana);
-  const request = await createVisitRequest(dana);
+  const { dana, priya, request } = await createOpenVisit(server);
   await advanceVisit(priya, request, 'en-route');
   const managerPage = await openApp(dana);
   const providerPage = await openApp(priya);
@@ -56,9 +60,7 @@ test('the patient is taken to hospital: the case manager marks the visit missed,
   server,
   openApp,
 }) => {
-  const dana = await createAgency(server);
-  const priya = await createProvider(dana);
-  const request = await createVisitRequest(dana);
+  const { dana, priya, request } = await createOpenVisit(server);
   await advanceVisit(priya, request, 'en-route');
   const providerPage = await openApp(priya);
   await openMyVisits(providerPage);
@@ -77,10 +79,8 @@ test('a nurse calls in sick: the case manager releases her, and another nurse ta
   server,
   openApp,
 }) => {
-  const dana = await createAgency(server);
-  const priya = await createProvider(dana);
+  const { dana, priya, request } = await createOpenVisit(server);
   const grace = await createProvider(dana, { displayName: 'Grace Adeyemi' });
-  const request = await createVisitRequest(dana);
   await advanceVisit(priya, request, 'accept');
   const sickProviderPage = await openApp(priya);
   await openMyVisits(sickProviderPage);
@@ -103,10 +103,8 @@ test('a nurse calls in sick after the window starts: the request expires and is 
   server,
   openApp,
 }) => {
-  const dana = await createAgency(server);
-  const priya = await createProvider(dana);
+  const { dana, priya, request } = await createOpenVisit(server);
   const grace = await createProvider(dana, { displayName: 'Grace Adeyemi' });
-  const request = await createVisitRequest(dana);
   await advanceVisit(priya, request, 'accept');
   await server.setServerTime(getMondayTime('10:15'));
   const managerPage = await openApp(dana);
@@ -172,10 +170,8 @@ test('an unfilled request: the case manager sees who could go and asks a nurse, 
   server,
   openApp,
 }) => {
-  const dana = await createAgency(server);
-  const priya = await createProvider(dana);
+  const { dana, priya, request } = await createOpenVisit(server);
   const grace = await createProvider(dana, { displayName: 'Grace Adeyemi', radiusKm: 2 });
-  const request = await createVisitRequest(dana);
   await server.setServerTime(getMondayTime('08:30'));
   const providerPage = await openApp(priya);
   const managerPage = await openApp(dana);

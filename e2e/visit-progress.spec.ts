@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { NotificationPage } from '../src/api/generated';
-import { getMonitorRow, getTimelineEntries, openRequest } from './steps/monitor';
+import { createOpenVisit, getMonitorRow, getTimelineEntries, openRequest } from './steps/monitor';
 import {
   acceptVisit,
   checkIn,
@@ -9,16 +9,7 @@ import {
   getOpenRequests,
   startTravel,
 } from './steps/provider';
-import {
-  advanceVisit,
-  createAgency,
-  createProvider,
-  createVisitRequest,
-  expect,
-  getCoordinatesAt,
-  getMondayTime,
-  test,
-} from './support';
+import { advanceVisit, expect, getCoordinatesAt, getMondayTime, test } from './support';
 
 /** How far north of the provider's base `createVisitRequest` puts the patient. */
 const PATIENT_DISTANCE_KM = 5;
@@ -27,12 +18,6 @@ async function setPosition(page: Page, kmFromPatient: number, accuracy = 10): Pr
   const { lat, lng } = getCoordinatesAt(PATIENT_DISTANCE_KM + kmFromPatient);
   await page.context().grantPermissions(['geolocation']);
   await page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy });
-}
-
-async function createOpenVisit(server: { url: string }) {
-  const dana = await createAgency(server);
-  const priya = await createProvider(dana);
-  return { dana, priya, request: await createVisitRequest(dana) };
 }
 
 test('Acceptance check 7: a completed visit has four timeline entries and is on time', async ({

@@ -1,6 +1,15 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { createAgency, createProvider, createVisitRequest } from '../support';
+
 type NumberedRequest = { number: number };
+
+/** An agency with its admin, one nurse, and one open request that matches her. */
+export async function createOpenVisit(server: { url: string }) {
+  const dana = await createAgency(server);
+  const priya = await createProvider(dana);
+  return { dana, priya, request: await createVisitRequest(dana) };
+}
 
 export function getMonitorRow(page: Page, request: NumberedRequest): Locator {
   return page.getByTestId(`request-${request.number}`);

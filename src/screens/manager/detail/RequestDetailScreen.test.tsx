@@ -86,7 +86,7 @@ describe('Request Detail', () => {
     await renderScreen('RequestDetail', { requestId: 'request-1042' }, { api });
 
     expect(await screen.findByRole('button', { name: /Vitals/ })).toHaveTextContent(
-      /Due Jan 8.*Overdue/,
+      /3 days.*Overdue/,
     );
   });
 

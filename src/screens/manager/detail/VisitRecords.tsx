@@ -5,13 +5,13 @@ import { api } from '../../../api';
 import { ListGroup, ListRow, Section, StatusBadge } from '../../../components';
 import { useCachedQuery, useTimeContext } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation';
-import { formatDate } from '../../../utils';
 import { InlineQueryView } from '../../common';
+import { formatProgress, formatRecordTypes, getDisplayStatus } from '../../records/recordText';
 
 type VisitRecordsProps = { requestId: string };
 
 export function VisitRecords({ requestId }: VisitRecordsProps) {
-  const { t } = useTranslation(['manager', 'common']);
+  const { t } = useTranslation('manager');
   const navigation = useAppNavigation();
   const timeContext = useTimeContext();
   const query = useCachedQuery(api.endpoints.listRecords, { visitRequestId: requestId });
@@ -24,14 +24,14 @@ export function VisitRecords({ requestId }: VisitRecordsProps) {
       <InlineQueryView query={query}>
         {({ items }) => (
           <ListGroup>
-            {items.map(({ id, recordTypes, dueDate, status, isOverdue }) => (
+            {items.map((record) => (
               <ListRow
-                key={id}
+                key={record.id}
                 icon={FileText}
-                title={recordTypes.map((type) => t(`common:recordTypes.${type}`)).join(', ')}
-                subtitle={t('records.due', { date: formatDate(dueDate, timeContext) })}
-                badge={<StatusBadge status={isOverdue ? 'overdue' : status} />}
-                onPress={() => navigation.navigate('RecordDetail', { recordId: id })}
+                title={formatRecordTypes(record.recordTypes)}
+                subtitle={formatProgress(record, timeContext)}
+                badge={<StatusBadge status={getDisplayStatus(record)} />}
+                onPress={() => navigation.navigate('RecordDetail', { recordId: record.id })}
               />
             ))}
           </ListGroup>
