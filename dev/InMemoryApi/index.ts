@@ -1,4 +1,5 @@
 import { createManagerAccount } from './fixtures/accounts';
+import { registerAccessLogRoutes } from './routes/accessLog';
 import { registerAccountRoutes } from './routes/account';
 import { registerAdminRoutes } from './routes/admin';
 import { registerAuthRoutes } from './routes/auth';
@@ -12,6 +13,7 @@ import { SessionRouter } from './SessionRouter';
 
 /** The API for Jest. It returns what a test arranges and repeats none of the server's rules. */
 export class InMemoryApi extends SessionRouter {
+  readonly accessLogData = registerAccessLogRoutes(this);
   readonly accountData = registerAccountRoutes(this);
   readonly adminData = registerAdminRoutes(this);
   readonly authData = registerAuthRoutes(this);

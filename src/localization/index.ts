@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import accessLog from './en/accessLog.json';
 import account from './en/account.json';
 import address from './en/address.json';
 import admin from './en/admin.json';
@@ -15,6 +16,7 @@ import requestForm from './en/requestForm.json';
 import shell from './en/shell.json';
 
 export const englishResources = {
+  accessLog,
   account,
   address,
   admin,

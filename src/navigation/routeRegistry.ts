@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Account } from '../api';
+import { accessLogRoutes } from '../screens/accessLog/routes';
 import { accountRoutes } from '../screens/account/routes';
 import { adminRoutes } from '../screens/admin/routes';
 import { authRoutes } from '../screens/auth/routes';
@@ -20,6 +21,7 @@ import type {
 } from './types';
 
 const AREAS: AreaRoutes<RootParamList>[] = [
+  accessLogRoutes,
   accountRoutes,
   adminRoutes,
   authRoutes,

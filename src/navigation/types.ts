@@ -4,6 +4,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import type { AccessLogParamList } from '../screens/accessLog/routes';
 import type { AccountParamList } from '../screens/account/routes';
 import type { AdminParamList } from '../screens/admin/routes';
 import type { AuthParamList } from '../screens/auth/routes';
@@ -19,7 +20,8 @@ export type HomeListName = 'monitor' | 'open' | 'visits' | 'records' | 'reports'
 /** `previewRequestId` opens that request's preview over the `open` list. */
 type HomeParams = { list?: HomeListName; previewRequestId?: string };
 
-export type RootParamList = { Home: HomeParams | undefined } & AccountParamList &
+export type RootParamList = { Home: HomeParams | undefined } & AccessLogParamList &
+  AccountParamList &
   AdminParamList &
   AuthParamList &
   ManagerParamList &

@@ -1,5 +1,6 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +11,7 @@ import { formatMetres, formatTimezone } from '../../utils';
 import { CheckInRadiusSheet } from './CheckInRadiusSheet';
 
 export function OrganisationSection() {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation(['admin', 'accessLog']);
   const navigation = useAppNavigation();
   const { skills, checkInRadiusM, timezone } = useSession().organisation;
   const [isEditingRadius, setIsEditingRadius] = useState(false);
@@ -29,6 +30,12 @@ export function OrganisationSection() {
           title={t('checkInRadius.title')}
           subtitle={t('checkInRadius.summary', { radius: formatMetres(checkInRadiusM) })}
           onPress={() => setIsEditingRadius(true)}
+        />
+        <ListRow
+          icon={ScrollText}
+          title={t('accessLog:title')}
+          subtitle={t('accessLog:summary')}
+          onPress={() => navigation.navigate('AccessLog')}
         />
       </ListGroup>
       {isEditingRadius && <CheckInRadiusSheet onClose={() => setIsEditingRadius(false)} />}
