@@ -1,4 +1,5 @@
 import type { SignedInAccount } from '../src/api/generated';
+import { confirmSheet, pressButton } from './steps/auth';
 import { getMonitorRow, getTimelineEntries } from './steps/monitor';
 import { getPushBanners, openNotifications, reloadUntilLive } from './steps/notifications';
 import { acceptVisit, getOpenRequests } from './steps/provider';
@@ -103,9 +104,9 @@ test('nothing reaches a phone after sign-out', async ({ server, openApp }) => {
   });
   const signedInPage = await openApp({ ...priya, account });
   await reloadUntilLive(signedInPage);
-  await signedOutPage.getByRole('button', { name: 'Settings' }).click();
-  await signedOutPage.getByRole('button', { name: 'Sign out', exact: true }).click();
-  await signedOutPage.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await pressButton(signedOutPage, 'Settings');
+  await pressButton(signedOutPage, 'Sign out');
+  await confirmSheet(signedOutPage, 'Sign out');
   await expect(signedOutPage.getByRole('button', { name: 'Sign in' })).toBeVisible();
 
   await dana.api.post('/records', {
