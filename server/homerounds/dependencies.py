@@ -4,7 +4,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from homerounds.context import AppContext
 
@@ -17,16 +17,26 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 Context = Annotated[AppContext, Depends(get_context)]
 
 
-async def get_current_time(context: Context) -> datetime:
+# These call get_context directly, because FastAPI resolves a nested dependency anew for each use.
+async def get_current_time(connection: HTTPConnection) -> datetime:
+    context = await get_context(connection)
     return context.clock.get_time()
 
 
-async def open_read_session(context: Context) -> AsyncIterator[AsyncSession]:
+async def open_read_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    context = await get_context(connection)
     async with context.database.open_read_session() as session:
         yield session
 
 
-async def begin_transaction(context: Context) -> AsyncIterator[AsyncSession]:
+async def open_read_connection(connection: HTTPConnection) -> AsyncIterator[AsyncConnection]:
+    context = await get_context(connection)
+    async with context.database.read_engine.connect() as database_connection:
+        yield database_connection
+
+
+async def begin_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    context = await get_context(connection)
     async with context.database.begin_transaction() as session:
         yield session
 
@@ -34,4 +44,6 @@ async def begin_transaction(context: Context) -> AsyncIterator[AsyncSession]:
 Now = Annotated[datetime, Depends(get_current_time)]
 # scope="function" commits and releases the connection before the response is sent.
 ReadSession = Annotated[AsyncSession, Depends(open_read_session, scope="function")]
+# For the busiest reads, which select columns and so can skip the ORM.
+ReadConnection = Annotated[AsyncConnection, Depends(open_read_connection, scope="function")]
 Transaction = Annotated[AsyncSession, Depends(begin_transaction, scope="function")]

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Depends
 
 from homerounds import health
 from homerounds.accounts import routes as accounts
-from homerounds.accounts.dependencies import get_current_user
+from homerounds.accounts.dependencies import bearer_scheme, get_current_user
 from homerounds.audit import routes as audit
 from homerounds.errors import ErrorResponse
 from homerounds.live import routes as live
@@ -42,4 +42,7 @@ router = APIRouter(
 for public_router in PUBLIC_ROUTERS:
     router.include_router(public_router)
 for authenticated_router in AUTHENTICATED_ROUTERS:
-    router.include_router(authenticated_router, dependencies=[Depends(get_current_user)])
+    # bearer_scheme only marks the routes in the OpenAPI file.
+    router.include_router(
+        authenticated_router, dependencies=[Depends(bearer_scheme), Depends(get_current_user)]
+    )

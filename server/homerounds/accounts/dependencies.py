@@ -1,21 +1,21 @@
 from typing import Annotated
 
-from fastapi import Depends
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi import Depends, Request
+from fastapi.security import HTTPBearer
 
 from homerounds.accounts.models import Role
 from homerounds.accounts.sessions import Caller, authenticate_token
-from homerounds.dependencies import Context
+from homerounds.dependencies import get_context
 from homerounds.errors import ForbiddenError, UnauthenticatedError
 
 bearer_scheme = HTTPBearer(auto_error=False)
-Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
-async def get_current_user(context: Context, credentials: Credentials) -> Caller:
+async def get_current_user(request: Request) -> Caller:
+    credentials = await bearer_scheme(request)
     if credentials is None:
         raise UnauthenticatedError("Sign in to continue.")
-    return await authenticate_token(context, credentials.credentials)
+    return await authenticate_token(await get_context(request), credentials.credentials)
 
 
 CurrentUser = Annotated[Caller, Depends(get_current_user)]

@@ -1,9 +1,11 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from jose import JWTError, jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,6 +19,7 @@ JWT_ALGORITHM = "HS256"
 SESSION_IDLE_TIMEOUT = timedelta(days=14)
 # Spares most calls a write.
 LAST_USED_RESOLUTION = timedelta(minutes=10)
+DECODED_TOKEN_CACHE_SIZE = 10_000
 
 
 @dataclass(frozen=True)
@@ -92,16 +95,19 @@ def encode_token(session_id: UUID, settings: Settings) -> str:
     )
 
 
-def decode_token(token: str, settings: Settings) -> UUID:
+# A token has no expiry of its own, so its signature needs checking once. Its session row is
+# still read on every call.
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
+def decode_token(token: str, secret: SecretStr) -> UUID:
     try:
-        claims = jwt.decode(token, settings.jwt_secret.get_secret_value(), [JWT_ALGORITHM])
+        claims = jwt.decode(token, secret.get_secret_value(), [JWT_ALGORITHM])
     except JWTError as error:
         raise SessionEndedError from error
     return UUID(claims["sid"])
 
 
 async def authenticate_token(context: AppContext, token: str) -> Caller:
-    session_id = decode_token(token, context.settings)
+    session_id = decode_token(token, context.settings.jwt_secret)
     now = context.clock.get_time()
     async with context.database.read_engine.connect() as connection:
         row = (await connection.execute(SESSION_STATEMENT, {"session_id": session_id})).first()

@@ -1,14 +1,16 @@
 """A provider's Open Requests list."""
 
 from datetime import datetime, timedelta
+from operator import attrgetter
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import and_, bindparam, exists, func, select, tuple_
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from homerounds.errors import NotFoundError
+from homerounds.json_rows import aggregate_rows, fetch_rows
 from homerounds.matching.criteria import STORED_VISIT, build_base_distance_km, build_match_filter
 from homerounds.matching.feasibility import assess_travel
 from homerounds.matching.models import DirectOffer
@@ -75,30 +77,34 @@ CURSOR_PARAMETERS = {
     column.name: bindparam(column.name, type_=column.type) for column in SORT_COLUMNS
 }
 
-FIRST_PAGE_STATEMENT = select(ROWS).order_by(*SORT_COLUMNS).limit(PAGE_SIZE + 1)
-NEXT_PAGE_STATEMENT = FIRST_PAGE_STATEMENT.where(
-    tuple_(*SORT_COLUMNS) > tuple_(*CURSOR_PARAMETERS.values())
+PAGE = select(ROWS).order_by(*SORT_COLUMNS).limit(PAGE_SIZE + 1)
+FIRST_PAGE_STATEMENT = aggregate_rows(PAGE)
+NEXT_PAGE_STATEMENT = aggregate_rows(
+    PAGE.where(tuple_(*SORT_COLUMNS) > tuple_(*CURSOR_PARAMETERS.values()))
 )
 DETAIL_STATEMENT = select(MATCHES).where(MATCHES.c.id == bindparam("request_id"))
 
 
+class ListRow(OpenRequest):
+    is_routine: bool = Field(exclude=True)
+    total_count: int = Field(exclude=True)
+
+
+LIST_ROWS_TYPE = TypeAdapter(list[ListRow])
+
+
 async def list_open_requests(
-    session: AsyncSession, *, provider_id: UUID, cursor: str | None, now: datetime
+    connection: AsyncConnection, *, provider_id: UUID, cursor: str | None, now: datetime
 ) -> OpenRequestPage:
     statement = FIRST_PAGE_STATEMENT
     parameters: dict[str, object] = {"provider_id": provider_id, "now": now}
     if cursor is not None:
         statement = NEXT_PAGE_STATEMENT
         parameters.update(zip(CURSOR_PARAMETERS, decode_cursor(cursor, SORT_KEY_TYPE), strict=True))
-    result = await session.execute(statement, parameters)
-    # Pydantic reads a dict several times faster than a Row or a RowMapping.
-    column_names = tuple(result.keys())
-    rows = [dict(zip(column_names, row, strict=True)) for row in result]
-    items, next_cursor = split_page(
-        rows, lambda row: tuple(row[name] for name in CURSOR_PARAMETERS)
-    )
+    rows = await fetch_rows(connection, statement, parameters, rows_type=LIST_ROWS_TYPE)
+    items, next_cursor = split_page(rows, attrgetter(*CURSOR_PARAMETERS))
     return OpenRequestPage(
-        items=items, next_cursor=next_cursor, total_count=rows[0]["total_count"] if rows else 0
+        items=items, next_cursor=next_cursor, total_count=rows[0].total_count if rows else 0
     )
 
 

@@ -3,9 +3,8 @@ from collections.abc import Callable, Coroutine
 from fastapi import Request, Response
 from fastapi.routing import APIRoute
 
-from homerounds.accounts.dependencies import bearer_scheme, get_current_user, require_provider
+from homerounds.accounts.dependencies import get_current_user, require_provider
 from homerounds.body_limit import DEFAULT_MAX_BODY_BYTES, MAX_BODY_BYTES_SCOPE_KEY
-from homerounds.dependencies import get_context
 from homerounds.records.photos import MAX_PHOTO_BYTES, MAX_PHOTO_COUNT
 
 # The default limit is left over for the multipart headers.
@@ -22,8 +21,7 @@ class PhotoUploadRoute(APIRoute):
         handle_request = super().get_route_handler()
 
         async def handle_upload(request: Request) -> Response:
-            context = await get_context(request)
-            await require_provider(await get_current_user(context, await bearer_scheme(request)))
+            await require_provider(await get_current_user(request))
             request.scope[MAX_BODY_BYTES_SCOPE_KEY] = MAX_UPLOAD_BYTES
             return await handle_request(request)
 

@@ -13,10 +13,10 @@ router = APIRouter(tags=["reports"])
 
 @router.get("/reports")
 async def get_report(
-    days: ReportDays, caller: CurrentCaseManager, session: ReadSession, now: Now
+    days: ReportDays, caller: CurrentCaseManager, context: Context, now: Now
 ) -> Report:
     """The last `days` days, today included: a case manager's own requests, or all for an admin."""
-    return await service.build_report(session, caller=caller, day_count=days, now=now)
+    return await service.build_report(context.database, caller=caller, day_count=days, now=now)
 
 
 @router.get(

@@ -1,13 +1,14 @@
+import asyncio
 from dataclasses import astuple, dataclass
 from datetime import date, datetime
 
 from sqlalchemy import ColumnElement, DateTime, Double, func, literal, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from homerounds.accounts.models import User
 from homerounds.accounts.sessions import Caller
 from homerounds.clock import get_day_start
+from homerounds.database import Database
 from homerounds.reports.period import build_report_scope, list_period_dates
 from homerounds.reports.schemas import DailyPunctuality, ProviderPunctuality, Report
 from homerounds.visits.models import ACTIVE_STATUSES, Status, VisitRequest, has_status
@@ -47,7 +48,7 @@ def calculate_rate(success_count: int, failure_count: int) -> float | None:
 
 
 async def count_outcomes_by_day(
-    session: AsyncSession, *, caller: Caller, dates: list[date], now: datetime
+    database: Database, *, caller: Caller, dates: list[date], now: datetime
 ) -> list[OutcomeCounts]:
     """Return one item for each of `dates`."""
     day_starts = [get_day_start(day, caller.timezone) for day in dates]
@@ -55,18 +56,19 @@ async def count_outcomes_by_day(
     day_number = func.width_bucket(
         VisitRequest.window_start, literal(day_starts, ARRAY(DateTime(timezone=True)))
     ).label("day_number")
-    rows = await session.execute(
+    statement = (
         select(day_number, ON_TIME_COUNT, LATE_COUNT, FILLED_COUNT, UNFILLED_COUNT, MISSED_COUNT)
         .where(build_report_scope(caller=caller, dates=dates))
-        .group_by(day_number),
-        {"now": now},
+        .group_by(day_number)
     )
+    async with database.open_read_session() as session:
+        rows = await session.execute(statement, {"now": now})
     counts_by_index = {number - 1: OutcomeCounts(*counts) for number, *counts in rows}
     return [counts_by_index.get(index, OutcomeCounts()) for index in range(len(dates))]
 
 
 async def list_provider_punctuality(
-    session: AsyncSession, *, scope: ColumnElement[bool], now: datetime
+    database: Database, *, scope: ColumnElement[bool], now: datetime
 ) -> list[ProviderPunctuality]:
     counts = (
         select(VisitRequest.assigned_provider_id.label("provider_id"), ON_TIME_COUNT, LATE_COUNT)
@@ -74,9 +76,9 @@ async def list_provider_punctuality(
         .group_by(VisitRequest.assigned_provider_id)
         .subquery()
     )
-    rows = await session.execute(
-        select(counts, User.display_name).join(User, User.id == counts.c.provider_id), {"now": now}
-    )
+    statement = select(counts, User.display_name).join(User, User.id == counts.c.provider_id)
+    async with database.open_read_session() as session:
+        rows = await session.execute(statement, {"now": now})
     providers = [
         ProviderPunctuality(**row, on_time_rate=rate)
         for row in rows.mappings()
@@ -85,15 +87,28 @@ async def list_provider_punctuality(
     return sorted(providers, key=lambda provider: (provider.on_time_rate, provider.display_name))
 
 
+async def calculate_median_accept_minutes(
+    database: Database, *, scope: ColumnElement[bool]
+) -> float | None:
+    async with database.open_read_session() as session:
+        seconds = await session.scalar(select(MEDIAN_ACCEPT_SECONDS).where(scope))
+    return None if seconds is None else seconds / 60
+
+
 async def build_report(
-    session: AsyncSession, *, caller: Caller, day_count: int, now: datetime
+    database: Database, *, caller: Caller, day_count: int, now: datetime
 ) -> Report:
     both_periods = list_period_dates(caller=caller, day_count=2 * day_count, now=now)
-    counts = await count_outcomes_by_day(session, caller=caller, dates=both_periods, now=now)
-    dates, daily_counts = both_periods[day_count:], counts[day_count:]
-    totals, previous_totals = sum_counts(daily_counts), sum_counts(counts[:day_count])
+    dates = both_periods[day_count:]
     scope = build_report_scope(caller=caller, dates=dates)
-    median_seconds = await session.scalar(select(MEDIAN_ACCEPT_SECONDS).where(scope))
+    # Each reads every request of the period, so they run on separate connections.
+    counts, providers, median_accept_minutes = await asyncio.gather(
+        count_outcomes_by_day(database, caller=caller, dates=both_periods, now=now),
+        list_provider_punctuality(database, scope=scope, now=now),
+        calculate_median_accept_minutes(database, scope=scope),
+    )
+    daily_counts = counts[day_count:]
+    totals, previous_totals = sum_counts(daily_counts), sum_counts(counts[:day_count])
     return Report(
         start_date=dates[0],
         end_date=dates[-1],
@@ -104,11 +119,11 @@ async def build_report(
         filled_count=totals.filled,
         unfilled_count=totals.unfilled,
         fill_rate=calculate_rate(totals.filled, totals.unfilled),
-        median_accept_minutes=None if median_seconds is None else median_seconds / 60,
+        median_accept_minutes=median_accept_minutes,
         missed_count=totals.missed,
         daily=[
             DailyPunctuality(date=day, on_time_count=counts.on_time, late_count=counts.late)
             for day, counts in zip(dates, daily_counts, strict=True)
         ],
-        providers=await list_provider_punctuality(session, scope=scope, now=now),
+        providers=providers,
     )

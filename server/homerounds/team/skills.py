@@ -10,7 +10,7 @@ from homerounds.accounts.models import Organisation, User
 from homerounds.errors import ConflictError, InvalidFieldError
 from homerounds.providers.models import ProviderProfile
 from homerounds.team.schemas import SkillListInput
-from homerounds.visits.models import UNFINISHED_STATUSES, VisitRequest, has_status
+from homerounds.visits.models import UNFINISHED_STATUSES, Status, VisitRequest, has_status
 
 
 def index_skills(skills: Collection[str]) -> dict[str, str]:
@@ -95,10 +95,18 @@ async def update_profiles(
 async def rename_required_skill(
     session: AsyncSession, *, org_id: UUID, old_name: str, new_name: str
 ) -> None:
-    """Leave `version` as it is, so that an accept in progress is not told "Already taken"."""
+    """Rename it in the requests that can still be matched. History keeps the name of its time.
+
+    `version` stays as it is, so that an accept in progress is not told "Already taken".
+    """
     request_ids = (
         select(VisitRequest.id)
-        .where(VisitRequest.org_id == org_id, VisitRequest.required_skills.contains([old_name]))
+        .where(
+            VisitRequest.org_id == org_id,
+            # An expired request can be reopened.
+            has_status(*UNFINISHED_STATUSES, Status.EXPIRED),
+            VisitRequest.required_skills.contains([old_name]),
+        )
         .order_by(VisitRequest.id)
         .with_for_update(key_share=True)
     )
@@ -113,14 +121,15 @@ async def rename_required_skill(
 
 
 async def check_skill_is_unused(session: AsyncSession, *, org_id: UUID, skill: str) -> None:
-    request_number = await session.scalar(
-        select(func.min(VisitRequest.number)).where(
+    # With min() in SQL, PostgreSQL would walk the whole history in number order.
+    request_numbers = await session.scalars(
+        select(VisitRequest.number).where(
             VisitRequest.org_id == org_id,
             has_status(*UNFINISHED_STATUSES),
             VisitRequest.required_skills.contains([skill]),
         )
     )
-    if request_number is not None:
+    if (request_number := min(request_numbers, default=None)) is not None:
         raise ConflictError(
             f"“{skill}” can't be removed while request #{request_number} needs it.",
             code="skill_in_use",

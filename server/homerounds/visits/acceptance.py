@@ -19,6 +19,7 @@ from homerounds.matching.criteria import (
     build_provider_scope,
 )
 from homerounds.providers.models import ProviderProfile
+from homerounds.providers.service import lock_profile
 from homerounds.visits.access import lock_request, lock_series
 from homerounds.visits.models import UNFINISHED_STATUSES, Action, Status, VisitRequest
 from homerounds.visits.schemas import AcceptRefusal, SeriesAcceptance, SkippedVisit, VisitReference
@@ -52,11 +53,6 @@ FAILED_CRITERIA_STATEMENT = select(
 class AcceptRefusedError(ConflictError):
     def __init__(self, refusal: AcceptRefusal) -> None:
         super().__init__(REFUSAL_MESSAGES[refusal], code=refusal)
-
-
-async def lock_provider(session: AsyncSession, *, provider_id: UUID) -> None:
-    """Serialise one provider's accepts: the exclusion constraint alone can deadlock."""
-    await session.get(ProviderProfile, provider_id, with_for_update={"key_share": True})
 
 
 async def find_refusals(
@@ -101,7 +97,8 @@ async def assign_requests(
 async def accept_request(
     session: AsyncSession, *, request_id: UUID, version: int, caller: Caller, now: datetime
 ) -> None:
-    await lock_provider(session, provider_id=caller.id)
+    # Serialises one provider's accepts: the exclusion constraint alone can deadlock.
+    await lock_profile(session, user_id=caller.id)
     request = await lock_request(session, caller=caller, request_id=request_id)
     if await is_retry(session, request=request, action=Action.ACCEPT, caller=caller):
         return
@@ -116,7 +113,7 @@ async def accept_series(
     session: AsyncSession, *, request_id: UUID, caller: Caller, now: datetime
 ) -> SeriesAcceptance:
     """Accept every upcoming visit of the series that fits. At least one must."""
-    await lock_provider(session, provider_id=caller.id)
+    await lock_profile(session, user_id=caller.id)
     upcoming = [
         request
         for request in await lock_series(session, caller=caller, request_id=request_id)

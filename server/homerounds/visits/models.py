@@ -94,6 +94,10 @@ class VisitRequest(Base):
         Index(None, "org_id", "status", "urgency", "window_start"),
         Index(None, "owner_id", "expired_at", postgresql_where=text("expired_at IS NOT NULL")),
         Index(None, "org_id", "expired_at", postgresql_where=text("expired_at IS NOT NULL")),
+        Index(
+            "ix_visit_requests_patients_by_owner",
+            *("owner_id", "patient_search_name", "patient_phone", "number"),
+        ),
         Index(None, "series_id", postgresql_where=text("series_id IS NOT NULL")),
         Index(
             None,
@@ -182,9 +186,6 @@ class VisitRequest(Base):
     version: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
-
-    # Reads the computed columns back with each write.
-    __mapper_args__ = {"eager_defaults": True}  # noqa: RUF012 (declared by DeclarativeBase)
 
 
 class StatusEvent(Base):

@@ -7,11 +7,12 @@ from typing import Annotated
 
 from pydantic import Field, TypeAdapter
 from sqlalchemy import ColumnElement, exists, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from homerounds.accounts.sessions import Caller
 from homerounds.clock import get_day_start, get_local_date
 from homerounds.errors import ForbiddenError, InvalidFieldError
+from homerounds.json_rows import fetch_rows
 from homerounds.pagination import decode_cursor, encode_cursor, split_page
 from homerounds.schemas import Timestamp
 from homerounds.visits import monitor_statements as statements
@@ -37,6 +38,14 @@ EXPIRED_VISIBILITY = timedelta(hours=24)
 SORT_KEY_TYPE: TypeAdapter[statements.SortKey] = TypeAdapter(
     tuple[Urgency, Timestamp, Annotated[int, Field(ge=0, lt=2**31)]]
 )
+
+
+class CountedRow(MonitorRow):
+    group_count: int = Field(exclude=True)
+
+
+ROWS_TYPE = TypeAdapter(list[MonitorRow])
+COUNTED_ROWS_TYPE = TypeAdapter(list[CountedRow])
 
 
 @dataclass(frozen=True)
@@ -77,7 +86,7 @@ def get_sort_key(row: MonitorRow) -> statements.SortKey:
 
 
 async def get_overview(
-    session: AsyncSession, *, filters: MonitorFilter, parameters: dict[str, object]
+    connection: AsyncConnection, *, filters: MonitorFilter, parameters: dict[str, object]
 ) -> MonitorPage:
     """Return the first page of every group."""
     if filters.query:
@@ -86,15 +95,11 @@ async def get_overview(
         statement = statements.build_overview_statement(
             includes_everyone=filters.includes_everyone, is_dated=filters.is_dated
         )
-    result = await session.execute(statement, parameters)
-    column_names = tuple(result.keys())
     rows_by_group: dict[MonitorGroup, list[MonitorRow]] = {group: [] for group in MonitorGroup}
     counts = dict.fromkeys(MonitorGroup, 0)
-    for values in result.all():
-        fields = dict(zip(column_names, values, strict=True))
-        row = MonitorRow.model_validate(fields)
+    for row in await fetch_rows(connection, statement, parameters, rows_type=COUNTED_ROWS_TYPE):
         rows_by_group[row.group].append(row)
-        counts[row.group] = fields["group_count"]
+        counts[row.group] = row.group_count
 
     items = [row for rows in rows_by_group.values() for row in rows]
     return MonitorPage(
@@ -106,19 +111,19 @@ async def get_overview(
             if counts[group] > len(rows)
         ],
         has_any_request=bool(items)
-        or await has_any_request(session, filters=filters, parameters=parameters),
+        or await has_any_request(connection, filters=filters, parameters=parameters),
     )
 
 
 async def has_any_request(
-    session: AsyncSession, *, filters: MonitorFilter, parameters: dict[str, object]
+    connection: AsyncConnection, *, filters: MonitorFilter, parameters: dict[str, object]
 ) -> bool:
     owner_filter = statements.build_owner_filter(includes_everyone=filters.includes_everyone)
-    return bool(await session.scalar(select(exists().where(owner_filter)), parameters))
+    return bool(await connection.scalar(select(exists().where(owner_filter)), parameters))
 
 
 async def get_monitor_page(
-    session: AsyncSession,
+    connection: AsyncConnection,
     *,
     filters: MonitorFilter,
     group: MonitorGroup | None,
@@ -131,7 +136,7 @@ async def get_monitor_page(
     if cursor is not None and group is None:
         raise InvalidFieldError("group", "Choose the group to load more of.")
     parameters = build_parameters(filters.scope, caller=caller, now=now)
-    page = await get_overview(session, filters=filters, parameters=parameters)
+    page = await get_overview(connection, filters=filters, parameters=parameters)
     if group is None:
         return page
 
@@ -144,8 +149,7 @@ async def get_monitor_page(
     statement = statements.build_page_statement(
         filters.build_condition(), group=group, after=decode_cursor(cursor, SORT_KEY_TYPE)
     )
-    result = await session.execute(statement, parameters)
-    rows = [MonitorRow.model_validate(row._asdict()) for row in result]
+    rows = await fetch_rows(connection, statement, parameters, rows_type=ROWS_TYPE)
     items, page.next_cursor = split_page(rows, get_sort_key)
     page.items = list(items)
     return page

@@ -6,12 +6,15 @@ The statements bind `org_id`, `caller_id` and `now`; a dated scope also binds `s
 
 from datetime import datetime
 from functools import cache
+from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
     ColumnExpressionArgument,
     Executable,
+    FromClause,
     Select,
+    SQLColumnExpression,
     Subquery,
     Text,
     and_,
@@ -27,11 +30,12 @@ from sqlalchemy import (
 )
 
 from homerounds.accounts.models import User
+from homerounds.json_rows import aggregate_rows
 from homerounds.pagination import PAGE_SIZE
 from homerounds.visits.details import get_columns
 from homerounds.visits.models import UNFINISHED_STATUSES, Status, Urgency, VisitRequest, has_status
 from homerounds.visits.schemas import MonitorRow
-from homerounds.visits.timeliness import MONITOR_GROUP, TIMELINESS, MonitorGroup
+from homerounds.visits.timeliness import MONITOR_GROUP, TIMELINESS, MonitorGroup, inline_enum
 
 SortKey = tuple[Urgency, datetime, int]
 
@@ -61,23 +65,16 @@ LATEST_FIRST = (
     VisitRequest.window_start.desc(),
     VisitRequest.number.desc(),
 )
-# EARLIEST_FIRST within an unfinished group, and LATEST_FIRST within a finished one.
-GROUP_ORDER = (
-    VisitRequest.urgency.desc(),
-    case((IS_UNFINISHED, VisitRequest.window_start)),
-    case((IS_UNFINISHED, VisitRequest.number)),
-    *LATEST_FIRST[1:],
-)
 # Inlined, so that a prepared statement's plan knows the limit.
 ROW_LIMIT: ColumnElement[int] = literal_column(str(PAGE_SIZE))
 
-ROWS = select(
-    *get_columns(VisitRequest, MonitorRow),
-    TIMELINESS.label("timeliness"),
-    MONITOR_GROUP.label("group"),
-    VisitRequest.patient_name,
-    VisitRequest.owner_id,
-    VisitRequest.assigned_provider_id,
+# Rows are chosen by these few columns, and only the chosen ones are then read in full.
+KEYS = select(
+    VisitRequest.id,
+    VisitRequest.urgency,
+    VisitRequest.window_start,
+    VisitRequest.number,
+    IS_UNFINISHED.label("is_unfinished"),
 )
 
 
@@ -93,53 +90,71 @@ def build_scope_filter(*, includes_everyone: bool, is_dated: bool) -> ColumnElem
     return and_(owner_filter, IS_IN_DATED_SCOPE if is_dated else true())
 
 
-def select_names(rows: Subquery) -> Select[*tuple[object, ...]]:
-    """Select `rows` with the names that MonitorRow shows, in place of ids and the patient name."""
+def build_group_order(keys: FromClause) -> list[ColumnElement[object]]:
+    """Return EARLIEST_FIRST within an unfinished group, and LATEST_FIRST within a finished one."""
+    return [
+        keys.c.urgency.desc(),
+        case((keys.c.is_unfinished, keys.c.window_start)),
+        case((keys.c.is_unfinished, keys.c.number)),
+        keys.c.window_start.desc(),
+        keys.c.number.desc(),
+    ]
 
-    def select_name(user_id: ColumnElement[object]) -> ColumnElement[str]:
-        return select(User.display_name).where(User.id == user_id).scalar_subquery()
 
-    name = rows.c.patient_name
+def select_name(user_id: SQLColumnExpression[UUID | None]) -> ColumnElement[str]:
+    return select(User.display_name).where(User.id == user_id).scalar_subquery()
+
+
+def select_rows(keys: Subquery) -> Executable:
+    """Select the fields of MonitorRow for `keys`, each group in its order."""
+    name = VisitRequest.patient_name
     last_word = func.nullif(func.split_part(name, " ", -1), name)
     initials = func.left(name, 1, type_=Text) + func.coalesce(func.left(last_word, 1), "")
-    is_colleague = rows.c.owner_id != bindparam("caller_id")
-    return select(
-        *(column for column in rows.c if column.key in {*MonitorRow.model_fields, "group_count"}),
-        func.upper(initials).label("patient_initials"),
-        select_name(rows.c.assigned_provider_id).label("provider_name"),
-        case((is_colleague, select_name(rows.c.owner_id))).label("owner_name"),
-    )
-
-
-def select_ranked_rows(*conditions: ColumnElement[bool]) -> Select[*tuple[object, ...]]:
-    """Select each group's first page and count by ranking every row, in one scan."""
-    ranked = (
-        ROWS.add_columns(
-            func.row_number().over(partition_by=MONITOR_GROUP, order_by=GROUP_ORDER).label("rank"),
-            func.count().over(partition_by=MONITOR_GROUP).label("group_count"),
+    is_colleague = VisitRequest.owner_id != bindparam("caller_id")
+    return aggregate_rows(
+        select(
+            *get_columns(VisitRequest, MonitorRow),
+            *(column for column in keys.c if column.key not in KEYS.selected_columns),
+            TIMELINESS.label("timeliness"),
+            func.upper(initials).label("patient_initials"),
+            select_name(VisitRequest.assigned_provider_id).label("provider_name"),
+            case((is_colleague, select_name(VisitRequest.owner_id))).label("owner_name"),
         )
-        .where(*conditions)
-        .subquery()
+        .join_from(keys, VisitRequest, VisitRequest.id == keys.c.id)
+        .order_by(*build_group_order(keys))
     )
-    return select(ranked).where(ranked.c.rank <= ROW_LIMIT)
 
 
-def select_latest_rows(*conditions: ColumnElement[bool]) -> Select[*tuple[object, ...]]:
-    """Select one finished group's first page and count from an index, however long the group."""
+def select_first_keys(*conditions: ColumnElement[bool]) -> Select[*tuple[object, ...]]:
+    """Select each group's first page and count, reading the table once."""
+    scope = KEYS.add_columns(MONITOR_GROUP.label("group")).where(*conditions).cte("scope")
+    groups = (
+        select(scope.c.group, func.count().label("group_count"))
+        .group_by(scope.c.group)
+        .subquery("groups")
+    )
+    page = (
+        select(scope)
+        .where(scope.c.group == groups.c.group)
+        .order_by(*build_group_order(scope))
+        .limit(ROW_LIMIT)
+        .lateral("page")
+    )
+    return select(page, groups.c.group_count).join_from(groups, page, true())
+
+
+def select_latest_keys(
+    in_scope: ColumnElement[bool], group: MonitorGroup
+) -> Select[*tuple[object, ...]]:
+    """Select a finished group's first page and count from an index, however long the group."""
+    conditions = (in_scope, has_status(FINISHED_STATUSES[group]))
     row_count = select(func.count()).select_from(VisitRequest).where(*conditions).correlate(None)
     return (
-        ROWS.add_columns(
-            func.row_number().over(order_by=LATEST_FIRST).label("rank"),
-            row_count.scalar_subquery().label("group_count"),
-        )
+        KEYS.add_columns(inline_enum(group), row_count.scalar_subquery())
         .where(*conditions)
         .order_by(*LATEST_FIRST)
         .limit(ROW_LIMIT)
     )
-
-
-def order_by_rank(rows: Subquery) -> Executable:
-    return select_names(rows).order_by(rows.c.rank)
 
 
 @cache
@@ -147,18 +162,15 @@ def build_overview_statement(*, includes_everyone: bool, is_dated: bool) -> Exec
     in_scope = build_scope_filter(includes_everyone=includes_everyone, is_dated=is_dated)
     if is_dated:
         return build_filtered_overview_statement(in_scope)
-    rows = union_all(
-        select_ranked_rows(in_scope, IS_UNFINISHED),
-        *(
-            select_latest_rows(in_scope, has_status(status))
-            for status in FINISHED_STATUSES.values()
-        ),
+    keys = union_all(
+        select_first_keys(in_scope, IS_UNFINISHED),
+        *(select_latest_keys(in_scope, group) for group in FINISHED_STATUSES),
     )
-    return order_by_rank(rows.subquery())
+    return select_rows(keys.subquery("keys"))
 
 
 def build_filtered_overview_statement(condition: ColumnElement[bool]) -> Executable:
-    return order_by_rank(select_ranked_rows(condition).subquery())
+    return select_rows(select_first_keys(condition).subquery("keys"))
 
 
 def build_page_statement(
@@ -178,6 +190,5 @@ def build_page_statement(
             MONITOR_GROUP.in_([group.value]),
             or_(VisitRequest.urgency < urgency, and_(VisitRequest.urgency == urgency, is_later)),
         )
-    rows = ROWS.add_columns(func.row_number().over(order_by=order).label("rank"))
-    page = rows.where(condition, in_page).order_by(*order).limit(PAGE_SIZE + 1)
-    return order_by_rank(page.subquery())
+    keys = KEYS.add_columns(inline_enum(group).label("group")).where(condition, in_page)
+    return select_rows(keys.order_by(*order).limit(PAGE_SIZE + 1).subquery("keys"))

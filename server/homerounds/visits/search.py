@@ -2,8 +2,7 @@
 
 import re
 
-from sqlalchemy import ColumnElement, and_, func, literal, select, true
-from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy import ColumnElement, and_, bindparam, func, literal, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from homerounds.accounts.sessions import Caller
@@ -33,7 +32,8 @@ def build_name_filter(query: str) -> ColumnElement[bool]:
 
 def build_search_filter(query: str) -> ColumnElement[bool]:
     if match := REQUEST_NUMBER_PATTERN.fullmatch(query):
-        return VisitRequest.number == int(match[1])
+        # Both columns, so that the unique index on them finds the request.
+        return (VisitRequest.org_id == bindparam("org_id")) & (VisitRequest.number == int(match[1]))
     return build_name_filter(query)
 
 
@@ -41,25 +41,22 @@ async def list_earlier_patients(
     session: AsyncSession, *, query: str, caller: Caller
 ) -> list[EarlierPatient]:
     """Return the caller's patients as their latest request describes them, most recent first."""
-    patient_key = (VisitRequest.patient_search_name, VisitRequest.patient_phone)
-    latest_requests = (
+    latest_number = func.max(VisitRequest.number)
+    # Reads only the columns of one index.
+    latest_numbers = (
+        select(latest_number)
+        .where(VisitRequest.owner_id == caller.id, build_name_filter(query))
+        .group_by(VisitRequest.patient_search_name, VisitRequest.patient_phone)
+        .order_by(latest_number.desc())
+        .limit(MAX_PATIENT_SUGGESTIONS)
+    )
+    rows = await session.execute(
         select(
             *get_columns(VisitRequest, Patient),
             VisitRequest.window_start.label("last_window_start"),
             VisitRequest.number,
         )
-        .where(
-            VisitRequest.org_id == caller.org_id,
-            VisitRequest.owner_id == caller.id,
-            build_name_filter(query),
-        )
-        .ext(distinct_on(*patient_key))
-        .order_by(*patient_key, VisitRequest.number.desc())
-        .subquery()
-    )
-    rows = await session.execute(
-        select(latest_requests)
-        .order_by(latest_requests.c.number.desc())
-        .limit(MAX_PATIENT_SUGGESTIONS)
+        .where(VisitRequest.org_id == caller.org_id, VisitRequest.number.in_(latest_numbers))
+        .order_by(VisitRequest.number.desc())
     )
     return [EarlierPatient.model_validate(row) for row in rows]

@@ -44,6 +44,24 @@ async def test_rename_carries_through(factory, admin, nurse, new_name, renames):
     assert await factory.select_rows(select(VisitRequest.required_skills)) == [[new_name]]
 
 
+@pytest.mark.parametrize(
+    ("status", "expected"),
+    [
+        (Status.EXPIRED, "Dressings"),
+        (Status.COMPLETED, "Wound care"),
+        (Status.CANCELLED, "Wound care"),
+    ],
+)
+async def test_rename_reaches_a_past_request_only_if_it_can_be_reopened(
+    factory, admin, status, expected
+):
+    await factory.create_visit_request(admin, status=status)
+
+    await put_skills(admin, ["Dressings"], renames=[RENAME])
+
+    assert await factory.select_rows(select(VisitRequest.required_skills)) == [[expected]]
+
+
 async def test_rename_leaves_other_organisations_unchanged(factory, admin):
     outsider = await factory.create_provider(await factory.create_organisation())
     await factory.create_visit_request(outsider)
