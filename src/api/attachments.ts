@@ -11,6 +11,11 @@ interface UploadPhotoArg {
   onProgress: (fraction: number) => void;
 }
 
+/** React Native's `FormData` also takes a file reference, which the DOM's declaration lacks. */
+interface PhotoFormData {
+  append(name: string, value: PickedPhoto['formDataPart']): void;
+}
+
 function readAsDataUri(blob: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
@@ -25,7 +30,7 @@ export const { useUploadPhotoMutation, useGetPhotoDataUriQuery } = api.injectEnd
   endpoints: (build) => ({
     uploadPhoto: build.mutation<RecordDetailRead, UploadPhotoArg>({
       query: ({ recordId, photo, onProgress }) => {
-        const body = new FormData();
+        const body: PhotoFormData = new FormData();
         body.append('files', photo.formDataPart);
         return {
           url: `/records/${recordId}/attachments`,
