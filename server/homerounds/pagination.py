@@ -9,10 +9,11 @@ from pydantic import TypeAdapter
 from pydantic_core import to_json
 
 from homerounds.errors import InvalidFieldError
+from homerounds.schemas import NO_NUL_PATTERN
 
 PAGE_SIZE = 50
 
-Cursor = Annotated[str | None, Query(max_length=1000)]
+Cursor = Annotated[str | None, Query(max_length=1000, pattern=NO_NUL_PATTERN)]
 KeyT = TypeVar("KeyT")
 RowT = TypeVar("RowT")
 

@@ -16,16 +16,23 @@ RECEIVE_TIMEOUT_SECONDS = 15
 
 
 @asynccontextmanager
-async def run_server(settings, clock, mailer):
-    """Run a worker with its lifespan, and yield its WebSocket URL."""
-    server = uvicorn.Server(uvicorn.Config(create_app(settings, clock, mailer), log_config=None))
+async def serve_app(app, **options):
+    """Serve `app` on loopback, and yield its host and port."""
+    server = uvicorn.Server(uvicorn.Config(app, log_config=None, **options))
     with socket.create_server(("127.0.0.1", 0)) as listening_socket:
         task = asyncio.create_task(server.serve([listening_socket]))
         try:
-            yield f"ws://127.0.0.1:{listening_socket.getsockname()[1]}/live"
+            yield f"127.0.0.1:{listening_socket.getsockname()[1]}"
         finally:
             server.should_exit = True
             await task
+
+
+@asynccontextmanager
+async def run_server(settings, clock, mailer):
+    """Run a worker with its lifespan, and yield its WebSocket URL."""
+    async with serve_app(create_app(settings, clock, mailer)) as address:
+        yield f"ws://{address}/live"
 
 
 def connect_socket(url):
