@@ -1,12 +1,15 @@
+from collections.abc import Mapping
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, Enum, Executable, MetaData, Row, Text, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
-POOL_SIZE = 8
+WRITE_POOL_SIZE = 8
+READ_POOL_SIZE = 5
 CONNECT_TIMEOUT_SECONDS = 5
 # Without these libpq parameters, a connection to a host that has vanished hangs for minutes.
 KEEPALIVE_PARAMETERS = {
@@ -45,14 +48,16 @@ def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_pooled_engine(database_url: str, *, isolation_level: str) -> AsyncEngine:
+def create_pooled_engine(
+    database_url: str, *, isolation_level: str, pool_size: int, pre_ping: bool = True
+) -> AsyncEngine:
     return create_async_engine(
         build_engine_url(database_url),
         isolation_level=isolation_level,
-        pool_size=POOL_SIZE,
+        pool_size=pool_size,
         max_overflow=0,
         # Otherwise each pool fails its first calls after PostgreSQL restarts.
-        pool_pre_ping=True,
+        pool_pre_ping=pre_ping,
         # Statement parameters hold patient data, which must not reach a log through an exception.
         hide_parameters=True,
         connect_args={
@@ -65,14 +70,40 @@ def create_pooled_engine(database_url: str, *, isolation_level: str) -> AsyncEng
 
 
 class Database:
-    """Two connection pools: transactions for writes, and autocommit for reads."""
+    """Three connection pools: transactions, read sessions, and single statements."""
 
     def __init__(self, database_url: str) -> None:
-        self.write_engine = create_pooled_engine(database_url, isolation_level="READ COMMITTED")
-        self.read_engine = create_pooled_engine(database_url, isolation_level="AUTOCOMMIT")
+        self.write_engine = create_pooled_engine(
+            database_url, isolation_level="READ COMMITTED", pool_size=WRITE_POOL_SIZE
+        )
+        self.read_engine = create_pooled_engine(
+            database_url, isolation_level="AUTOCOMMIT", pool_size=READ_POOL_SIZE
+        )
+        self.statement_engine = create_pooled_engine(
+            database_url, isolation_level="AUTOCOMMIT", pool_size=READ_POOL_SIZE, pre_ping=False
+        )
         self.begin_transaction = async_sessionmaker(self.write_engine, expire_on_commit=False).begin
         self.open_read_session = async_sessionmaker(self.read_engine, autoflush=False)
 
+    async def fetch_row(
+        self, statement: Executable, parameters: Mapping[str, object] | None = None
+    ) -> Row[*tuple[object, ...]] | None:
+        """Return the first row of an idempotent `statement`, for the most frequent calls.
+
+        It is repeated on a new connection if the pooled one has closed, which spares a ping.
+        """
+
+        async def execute_once() -> Row[*tuple[object, ...]] | None:
+            async with self.statement_engine.connect() as connection:
+                return (await connection.execute(statement, parameters)).first()
+
+        try:
+            return await execute_once()
+        except DBAPIError as error:
+            if not error.connection_invalidated:
+                raise
+            return await execute_once()
+
     async def close(self) -> None:
-        await self.write_engine.dispose()
-        await self.read_engine.dispose()
+        for engine in (self.write_engine, self.read_engine, self.statement_engine):
+            await engine.dispose()

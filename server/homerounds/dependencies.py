@@ -4,7 +4,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from homerounds.context import AppContext
 
@@ -29,12 +29,6 @@ async def open_read_session(connection: HTTPConnection) -> AsyncIterator[AsyncSe
         yield session
 
 
-async def open_read_connection(connection: HTTPConnection) -> AsyncIterator[AsyncConnection]:
-    context = await get_context(connection)
-    async with context.database.read_engine.connect() as database_connection:
-        yield database_connection
-
-
 async def begin_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     context = await get_context(connection)
     async with context.database.begin_transaction() as session:
@@ -44,6 +38,4 @@ async def begin_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSe
 Now = Annotated[datetime, Depends(get_current_time)]
 # scope="function" commits and releases the connection before the response is sent.
 ReadSession = Annotated[AsyncSession, Depends(open_read_session, scope="function")]
-# For the busiest reads, which select columns and so can skip the ORM.
-ReadConnection = Annotated[AsyncConnection, Depends(open_read_connection, scope="function")]
 Transaction = Annotated[AsyncSession, Depends(begin_transaction, scope="function")]

@@ -8,23 +8,28 @@ from typing import TypeVar
 
 from pydantic import TypeAdapter
 from sqlalchemy import Executable, Select, Text, cast, func, select
-from sqlalchemy.ext.asyncio import AsyncConnection
+
+from homerounds.database import Database
 
 RowT = TypeVar("RowT")
 
 
 def aggregate_rows(rows: Select[*tuple[object, ...]]) -> Executable:
     """Select `rows` as a JSON array, in their order."""
-    return select(cast(func.json_agg(rows.subquery("rows").table_valued()), Text))
+    return select(
+        cast(func.json_agg(rows.subquery("rows").table_valued()), Text).label("rows_json")
+    )
 
 
 async def fetch_rows(
-    connection: AsyncConnection,
+    database: Database,
     statement: Executable,
     parameters: Mapping[str, object],
     *,
     rows_type: TypeAdapter[list[RowT]],
 ) -> list[RowT]:
     """Run a `statement` from aggregate_rows, whose column names are field names."""
-    rows_json = await connection.scalar(statement, parameters)
-    return rows_type.validate_json(rows_json or "[]", by_alias=False, by_name=True)
+    result = await database.fetch_row(statement, parameters)
+    if result is None or result.rows_json is None:
+        return []
+    return rows_type.validate_json(result.rows_json, by_alias=False, by_name=True)

@@ -11,7 +11,9 @@ def terminate_other_connections(database_url):
         )
 
 
-@pytest.mark.parametrize(("method", "path"), [("GET", "/health"), ("PATCH", "/me")])
+@pytest.mark.parametrize(
+    ("method", "path"), [("GET", "/health"), ("GET", "/requests"), ("PATCH", "/me")]
+)
 async def test_first_call_succeeds_after_pooled_connections_close(
     database_url, manager, method, path
 ):

@@ -109,16 +109,18 @@ def decode_token(token: str, secret: SecretStr) -> UUID:
 async def authenticate_token(context: AppContext, token: str) -> Caller:
     session_id = decode_token(token, context.settings.jwt_secret)
     now = context.clock.get_time()
-    async with context.database.read_engine.connect() as connection:
-        row = (await connection.execute(SESSION_STATEMENT, {"session_id": session_id})).first()
-        if row is None or now - row.last_used_at >= SESSION_IDLE_TIMEOUT:
-            raise SessionEndedError
-        if not row.active:
-            raise AccountDisabledError
-        if now - row.last_used_at >= LAST_USED_RESOLUTION:
-            await connection.execute(
-                update(UserSession).where(UserSession.id == session_id).values(last_used_at=now)
-            )
+    row = await context.database.fetch_row(SESSION_STATEMENT, {"session_id": session_id})
+    if row is None or now - row.last_used_at >= SESSION_IDLE_TIMEOUT:
+        raise SessionEndedError
+    if not row.active:
+        raise AccountDisabledError
+    if now - row.last_used_at >= LAST_USED_RESOLUTION:
+        await context.database.fetch_row(
+            update(UserSession)
+            .where(UserSession.id == session_id)
+            .values(last_used_at=now)
+            .returning(UserSession.id)
+        )
     return Caller(
         id=row.id,
         org_id=row.org_id,

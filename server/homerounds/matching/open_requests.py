@@ -7,8 +7,9 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import and_, bindparam, exists, func, select, tuple_
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
+from homerounds.database import Database
 from homerounds.errors import NotFoundError
 from homerounds.json_rows import aggregate_rows, fetch_rows
 from homerounds.matching.criteria import STORED_VISIT, build_base_distance_km, build_match_filter
@@ -94,14 +95,14 @@ LIST_ROWS_TYPE = TypeAdapter(list[ListRow])
 
 
 async def list_open_requests(
-    connection: AsyncConnection, *, provider_id: UUID, cursor: str | None, now: datetime
+    database: Database, *, provider_id: UUID, cursor: str | None, now: datetime
 ) -> OpenRequestPage:
     statement = FIRST_PAGE_STATEMENT
     parameters: dict[str, object] = {"provider_id": provider_id, "now": now}
     if cursor is not None:
         statement = NEXT_PAGE_STATEMENT
         parameters.update(zip(CURSOR_PARAMETERS, decode_cursor(cursor, SORT_KEY_TYPE), strict=True))
-    rows = await fetch_rows(connection, statement, parameters, rows_type=LIST_ROWS_TYPE)
+    rows = await fetch_rows(database, statement, parameters, rows_type=LIST_ROWS_TYPE)
     items, next_cursor = split_page(rows, attrgetter(*CURSOR_PARAMETERS))
     return OpenRequestPage(
         items=items, next_cursor=next_cursor, total_count=rows[0].total_count if rows else 0

@@ -1,7 +1,7 @@
 from fastapi import APIRouter, status
 
 from homerounds.accounts.dependencies import CurrentCaseManager, CurrentProvider
-from homerounds.dependencies import Now, ReadConnection, ReadSession, Transaction
+from homerounds.dependencies import Context, Now, ReadSession, Transaction
 from homerounds.matching import candidates, hints, open_requests, preview
 from homerounds.matching.schemas import (
     DirectOfferInput,
@@ -20,11 +20,11 @@ router = APIRouter(tags=["matching"])
 
 @router.get("/requests/open")
 async def list_open_requests(
-    caller: CurrentProvider, connection: ReadConnection, now: Now, cursor: Cursor = None
+    caller: CurrentProvider, context: Context, now: Now, cursor: Cursor = None
 ) -> OpenRequestPage:
     """Matching requests by urgency, then start, then distance."""
     return await open_requests.list_open_requests(
-        connection, provider_id=caller.id, cursor=cursor, now=now
+        context.database, provider_id=caller.id, cursor=cursor, now=now
     )
 
 

@@ -6,17 +6,17 @@ from enum import StrEnum
 from typing import Annotated
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import ColumnElement, exists, select
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy import ColumnElement, select
 
 from homerounds.accounts.sessions import Caller
 from homerounds.clock import get_day_start, get_local_date
+from homerounds.database import Database
 from homerounds.errors import ForbiddenError, InvalidFieldError
 from homerounds.json_rows import fetch_rows
 from homerounds.pagination import decode_cursor, encode_cursor, split_page
 from homerounds.schemas import Timestamp
 from homerounds.visits import monitor_statements as statements
-from homerounds.visits.models import Urgency
+from homerounds.visits.models import Urgency, VisitRequest
 from homerounds.visits.schemas import GroupCounts, GroupCursor, MonitorPage, MonitorRow
 from homerounds.visits.search import build_search_filter
 from homerounds.visits.timeliness import MonitorGroup
@@ -86,7 +86,7 @@ def get_sort_key(row: MonitorRow) -> statements.SortKey:
 
 
 async def get_overview(
-    connection: AsyncConnection, *, filters: MonitorFilter, parameters: dict[str, object]
+    database: Database, *, filters: MonitorFilter, parameters: dict[str, object]
 ) -> MonitorPage:
     """Return the first page of every group."""
     if filters.query:
@@ -97,7 +97,7 @@ async def get_overview(
         )
     rows_by_group: dict[MonitorGroup, list[MonitorRow]] = {group: [] for group in MonitorGroup}
     counts = dict.fromkeys(MonitorGroup, 0)
-    for row in await fetch_rows(connection, statement, parameters, rows_type=COUNTED_ROWS_TYPE):
+    for row in await fetch_rows(database, statement, parameters, rows_type=COUNTED_ROWS_TYPE):
         rows_by_group[row.group].append(row)
         counts[row.group] = row.group_count
 
@@ -111,19 +111,20 @@ async def get_overview(
             if counts[group] > len(rows)
         ],
         has_any_request=bool(items)
-        or await has_any_request(connection, filters=filters, parameters=parameters),
+        or await has_any_request(database, filters=filters, parameters=parameters),
     )
 
 
 async def has_any_request(
-    connection: AsyncConnection, *, filters: MonitorFilter, parameters: dict[str, object]
+    database: Database, *, filters: MonitorFilter, parameters: dict[str, object]
 ) -> bool:
     owner_filter = statements.build_owner_filter(includes_everyone=filters.includes_everyone)
-    return bool(await connection.scalar(select(exists().where(owner_filter)), parameters))
+    statement = select(VisitRequest.id).where(owner_filter).limit(1)
+    return await database.fetch_row(statement, parameters) is not None
 
 
 async def get_monitor_page(
-    connection: AsyncConnection,
+    database: Database,
     *,
     filters: MonitorFilter,
     group: MonitorGroup | None,
@@ -136,7 +137,7 @@ async def get_monitor_page(
     if cursor is not None and group is None:
         raise InvalidFieldError("group", "Choose the group to load more of.")
     parameters = build_parameters(filters.scope, caller=caller, now=now)
-    page = await get_overview(connection, filters=filters, parameters=parameters)
+    page = await get_overview(database, filters=filters, parameters=parameters)
     if group is None:
         return page
 
@@ -149,7 +150,7 @@ async def get_monitor_page(
     statement = statements.build_page_statement(
         filters.build_condition(), group=group, after=decode_cursor(cursor, SORT_KEY_TYPE)
     )
-    rows = await fetch_rows(connection, statement, parameters, rows_type=ROWS_TYPE)
+    rows = await fetch_rows(database, statement, parameters, rows_type=ROWS_TYPE)
     items, page.next_cursor = split_page(rows, get_sort_key)
     page.items = list(items)
     return page

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 from homerounds.accounts.dependencies import CurrentCaseManager, CurrentProvider, CurrentUser
 from homerounds.audit.models import AccessAction
 from homerounds.audit.service import log_view
-from homerounds.dependencies import Now, ReadConnection, ReadSession
+from homerounds.dependencies import Context, Now, ReadSession
 from homerounds.pagination import Cursor
 from homerounds.parameters import RequestId
 from homerounds.schemas import limit_text
@@ -22,7 +22,7 @@ SearchQuery = Annotated[str, limit_text(120), Query(alias="q")]
 @router.get("/requests")
 async def list_requests(
     caller: CurrentCaseManager,
-    connection: ReadConnection,
+    context: Context,
     now: Now,
     scope: MonitorScope = MonitorScope.TODAY,
     owner: MonitorOwner = MonitorOwner.MINE,
@@ -33,7 +33,7 @@ async def list_requests(
     """The Monitor: up to 50 rows a group. `q` is a patient name or number, within the scope."""
     filters = MonitorFilter(scope=scope, owner=owner, query=query)
     return await monitor.get_monitor_page(
-        connection, filters=filters, group=group, cursor=cursor, caller=caller, now=now
+        context.database, filters=filters, group=group, cursor=cursor, caller=caller, now=now
     )
 
 
