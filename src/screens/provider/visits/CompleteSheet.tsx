@@ -7,6 +7,7 @@ import { z } from 'zod';
 import type { Visit } from '../../../api';
 import { ConfirmSheet, FormTextField } from '../../../components';
 import { useDraft, useFormSubmit } from '../../../hooks';
+import { VISIT_NOTE_KEY_PREFIX } from '../../../store/draftsSlice';
 import { useVisitSteps } from './useVisitSteps';
 
 const NOTE_CHARACTER_LIMIT = 4000;
@@ -16,7 +17,7 @@ type CompleteSheetProps = { visit: Visit; onClose: () => void; onSuccess: () => 
 export function CompleteSheet({ visit, onClose, onSuccess }: CompleteSheetProps) {
   const { t } = useTranslation('provider', { keyPrefix: 'complete' });
   const { complete } = useVisitSteps(visit.id);
-  const { draft, saveDraft, clearDraft } = useDraft<string>(`visitNote:${visit.id}`);
+  const { draft, saveDraft, clearDraft } = useDraft<string>(VISIT_NOTE_KEY_PREFIX + visit.id);
 
   const schema = z.object({
     visitNote: z

@@ -8,9 +8,9 @@ import {
   useDeclineRecordMutation,
   useReplyToRecordMutation,
 } from '../../../api';
-import { useDraft, useFormSubmit, useSubmit } from '../../../hooks';
-import type { Submission } from '../../../hooks/useSubmit';
+import { type Submission, useDraft, useFormSubmit, useSubmit } from '../../../hooks';
 import { useAppDispatch } from '../../../store';
+import { RECORD_REPLY_KEY_PREFIX } from '../../../store/draftsSlice';
 import { cacheRecord } from '../queries';
 import { createReplySchema, type ReplyValues } from '../schemas';
 
@@ -24,7 +24,9 @@ interface ReplyForm {
 export function useReplyForm({ id: recordId, attachmentIds }: RecordDetailRead): ReplyForm {
   const { t } = useTranslation('records');
   const dispatch = useAppDispatch();
-  const { draft, saveDraft, clearDraft } = useDraft<ReplyValues>(`recordReply:${recordId}`);
+  const { draft, saveDraft, clearDraft } = useDraft<ReplyValues>(
+    RECORD_REPLY_KEY_PREFIX + recordId,
+  );
   const hasPhoto = attachmentIds.length > 0;
   const form = useForm<ReplyValues>({
     resolver: zodResolver(createReplySchema(hasPhoto)),
