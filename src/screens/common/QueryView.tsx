@@ -14,6 +14,7 @@ import {
 import { type QueryState, useIsOnline, useTimeContext } from '../../hooks';
 import { sizes, spacing, tones } from '../../theme';
 import { formatTimestamp } from '../../utils';
+import { TimezoneNote } from './TimezoneNote';
 
 type StaleDataBannerProps = { query: QueryState<unknown> };
 
@@ -67,6 +68,7 @@ export function QueryView<Data>({
   return (
     <View style={styles.fill}>
       <StaleDataBanner query={query} />
+      <TimezoneNote />
       {toolbar}
       {data === undefined ? (
         <ScrollContent>
