@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { InMemoryApi } from '../InMemoryApi';
 import { createProviderAccount } from '../InMemoryApi/fixtures/accounts';
 
@@ -7,8 +5,4 @@ export function createProviderApi(data: Partial<InMemoryApi['providerData']> = {
   const api = new InMemoryApi(createProviderAccount());
   Object.assign(api.providerData, data);
   return api;
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }

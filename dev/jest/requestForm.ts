@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { InMemoryApi } from '../InMemoryApi';
 import { createRequestDetail } from '../InMemoryApi/fixtures/manager';
@@ -18,8 +18,4 @@ export async function renderFilledForm(api = createApiWithRequest()): Promise<Re
   const app = await renderScreen('NewRequest', { copyFromRequestId: REQUEST_ID }, { api });
   await screen.findByLabelText('Patient name');
   return app;
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }

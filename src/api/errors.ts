@@ -56,6 +56,10 @@ export function hasErrorCode(error: ApiError | undefined, code: string): error i
   return error?.kind === 'refused' && error.code === code;
 }
 
+export function hasErrorStatus(error: ApiError | undefined, status: number): boolean {
+  return error?.kind === 'refused' && error.status === status;
+}
+
 export function getFieldError(error: ApiError, fieldName: string): string | undefined {
   return error.kind === 'refused' ? error.fieldErrors?.[fieldName] : undefined;
 }

@@ -35,6 +35,7 @@ export * from './ReasonSheet';
 export * from './Screen';
 export * from './ScreenHeader';
 export * from './ScrollContent';
+export * from './ScrollTarget';
 export * from './SearchField';
 export * from './Section';
 export * from './SectionHeading';

@@ -2,7 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { InMemoryApi } from '../../../dev/InMemoryApi';
 import { createProviderAccount } from '../../../dev/InMemoryApi/fixtures/accounts';
-import { createRequestDetail } from '../../../dev/InMemoryApi/fixtures/manager';
+import {
+  createAssignedRequestDetail,
+  createRequestDetail,
+} from '../../../dev/InMemoryApi/fixtures/manager';
 import { createNotification } from '../../../dev/InMemoryApi/fixtures/notifications';
 import { renderApp, renderScreen, setOnline } from '../../../dev/jest/render';
 import type { NotificationItem } from '../../api';
@@ -82,6 +85,16 @@ describe('a tap', () => {
     const route = await pressOnlyNotification(api);
 
     expect(route).toMatchObject({ name: 'RequestDetail', params: { requestId: 'request-1' } });
+  });
+
+  it('on an offer that the provider has accepted opens the visit', async () => {
+    const offer = createNotification({ kind: 'request_offered' });
+    const api = createApi([offer], new InMemoryApi(createProviderAccount()));
+    api.providerData.visits.push(createAssignedRequestDetail({ id: 'request-1' }));
+
+    const route = await pressOnlyNotification(api);
+
+    expect(route).toMatchObject({ name: 'VisitDetail', params: { requestId: 'request-1' } });
   });
 
   it('marks the notification as read', async () => {

@@ -1,6 +1,13 @@
 import { type NavigationAction, StackActions } from '@react-navigation/native';
+import { HttpStatusCode } from 'axios';
 
-import { api, type NotificationItem, type NotificationKind, toApiError } from '../../api';
+import {
+  api,
+  hasErrorStatus,
+  type NotificationItem,
+  type NotificationKind,
+  toApiError,
+} from '../../api';
 import type { RootParamList } from '../../navigation';
 import { type AppThunk, selectAccount } from '../../store';
 
@@ -24,8 +31,26 @@ async function selectTarget(
   listAction: NavigationAction,
 ): Promise<NotificationTarget> {
   const error = toApiError((await subjectQuery).error);
-  const isSubjectUnavailable = error.kind === 'refused' && error.status === 404;
+  const isSubjectUnavailable = hasErrorStatus(error, HttpStatusCode.NotFound);
   return { action: isSubjectUnavailable ? listAction : subjectAction, isSubjectUnavailable };
+}
+
+/** An offer that the provider has accepted opens as their visit. */
+function resolveOfferTarget(requestId: string): AppThunk<Promise<NotificationTarget>> {
+  return async (dispatch) => {
+    const target = await selectTarget(
+      dispatch(api.endpoints.getOpenRequest.initiate({ requestId }, FETCH_ONCE)),
+      createHomeAction({ list: 'open', previewRequestId: requestId }),
+      createHomeAction({ list: 'open' }),
+    );
+    if (!target.isSubjectUnavailable) {
+      return target;
+    }
+    const visits = await dispatch(api.endpoints.listAssignedVisits.initiate(undefined, FETCH_ONCE));
+    return visits.data?.items.some(({ id }) => id === requestId)
+      ? { action: StackActions.push('VisitDetail', { requestId }), isSubjectUnavailable: false }
+      : target;
+  };
 }
 
 /** Resolves to the notification's subject, or to the list that the subject has left. */
@@ -44,11 +69,7 @@ export function resolveNotificationTarget({
       );
     }
     if (OFFER_KINDS.includes(kind)) {
-      return selectTarget(
-        dispatch(api.endpoints.getOpenRequest.initiate({ requestId }, FETCH_ONCE)),
-        createHomeAction({ list: 'open', previewRequestId: requestId }),
-        createHomeAction({ list: 'open' }),
-      );
+      return dispatch(resolveOfferTarget(requestId));
     }
     // A provider's other notifications are about visits that they no longer hold.
     if (selectAccount(getState())?.user.role === 'provider') {

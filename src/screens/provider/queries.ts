@@ -12,3 +12,13 @@ export function useAssignedVisits() {
 export function useProviderProfile() {
   return useCachedQuery(api.endpoints.getProviderProfile, undefined, { isPolled: false });
 }
+
+export function useTimeOff() {
+  return useCachedQuery(api.endpoints.listTimeOff, undefined, { isPolled: false });
+}
+
+/** Keeps the visits and the time off cached, so that both open offline. */
+export function useSchedulePrefetch(): void {
+  useAssignedVisits();
+  useTimeOff();
+}

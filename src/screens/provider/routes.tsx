@@ -1,9 +1,10 @@
 import { i18next } from '../../localization';
 import type { AreaRoutes } from '../../navigation/types';
 import { OpenRequestList } from './openRequests/OpenRequestList';
+import type { ProfileSection } from './profile/ProfileFields';
 import { ProfileSetupScreen } from './profile/ProfileSetupScreen';
 import { ProviderProfileScreen } from './profile/ProviderProfileScreen';
-import { useAssignedVisits, useOpenRequests } from './queries';
+import { useOpenRequests, useSchedulePrefetch } from './queries';
 import { TimeOffScreen } from './timeOff/TimeOffScreen';
 import { VisitDetailScreen } from './visits/VisitDetailScreen';
 import { VisitList } from './visits/VisitList';
@@ -11,7 +12,7 @@ import { VisitList } from './visits/VisitList';
 export type ProviderParamList = {
   ProfileSetup: undefined;
   /** `suggestedRadiusKm` is entered in the form, for the provider to save. */
-  ProviderProfile: { suggestedRadiusKm?: number } | undefined;
+  ProviderProfile: { initialSection?: ProfileSection; suggestedRadiusKm?: number } | undefined;
   TimeOff: undefined;
   VisitDetail: { requestId: string };
 };
@@ -38,7 +39,7 @@ export const providerRoutes: AreaRoutes<ProviderParamList> = {
       component: VisitList,
       getLabel: () => i18next.t('provider:visits.label'),
       getTitle: () => i18next.t('provider:visits.title'),
-      usePrefetch: useAssignedVisits,
+      usePrefetch: useSchedulePrefetch,
     },
   ],
 };

@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createRequestDetail } from '../../../dev/InMemoryApi/fixtures/manager';
 import { renderScreen } from '../../../dev/jest/render';
-import { createApiWithRequest, pressButton, REQUEST_ID } from '../../../dev/jest/requestForm';
+import { pressButton } from '../../../dev/jest/interactions';
+import { createApiWithRequest, REQUEST_ID } from '../../../dev/jest/requestForm';
 
 async function editNotes(api = createApiWithRequest()) {
   await renderScreen('EditRequest', { requestId: REQUEST_ID }, { api });

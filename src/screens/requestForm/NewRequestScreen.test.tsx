@@ -4,7 +4,8 @@ import { InMemoryApi } from '../../../dev/InMemoryApi';
 import { createRequestDetail } from '../../../dev/InMemoryApi/fixtures/manager';
 import { createPlace } from '../../../dev/InMemoryApi/fixtures/places';
 import { pickDateTime, renderScreen, setOnline } from '../../../dev/jest/render';
-import { createApiWithRequest, pressButton, renderFilledForm } from '../../../dev/jest/requestForm';
+import { pressButton } from '../../../dev/jest/interactions';
+import { createApiWithRequest, renderFilledForm } from '../../../dev/jest/requestForm';
 
 describe('New Request', () => {
   it('names every missing field on submit and sends nothing', async () => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { pickDateTime, renderScreen } from '../../../dev/jest/render';
-import { createApiWithRequest, pressButton, REQUEST_ID } from '../../../dev/jest/requestForm';
+import { pressButton } from '../../../dev/jest/interactions';
+import { createApiWithRequest, REQUEST_ID } from '../../../dev/jest/requestForm';
 
 async function renderReopenForm() {
   const api = createApiWithRequest({

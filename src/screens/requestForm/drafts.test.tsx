@@ -2,12 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { InMemoryApi } from '../../../dev/InMemoryApi';
 import { renderScreen, setOnline } from '../../../dev/jest/render';
-import {
-  createApiWithRequest,
-  pressButton,
-  renderFilledForm,
-  REQUEST_ID,
-} from '../../../dev/jest/requestForm';
+import { pressButton } from '../../../dev/jest/interactions';
+import { createApiWithRequest, renderFilledForm, REQUEST_ID } from '../../../dev/jest/requestForm';
 import type { RequestInput } from '../../api';
 import { navigationRef, type RootParamList } from '../../navigation';
 

@@ -1,15 +1,15 @@
+import { HttpStatusCode } from 'axios';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
-import { api, type OpenRequest } from '../../../api';
+import { api, hasErrorStatus, type OpenRequest } from '../../../api';
 import { Button, Notice, Sheet, StatusBadge } from '../../../components';
 import { useCachedQuery, useTimeContext } from '../../../hooks';
 import { formatRelativeDay, formatWindow } from '../../../utils';
 import { RequestFacts } from './RequestFacts';
 import { TravelNotice } from './TravelNotice';
+import { UnavailableNotice } from './UnavailableNotice';
 import { type AcceptanceCallbacks, useAcceptance } from './useAcceptance';
-
-const NOT_FOUND_STATUS = 404;
 
 type AcceptSheetProps = AcceptanceCallbacks & {
   /** Shown until the detail arrives, so that accepting never waits for it. */
@@ -33,8 +33,7 @@ export function AcceptSheet({ listedRequest, ...callbacks }: AcceptSheetProps) {
   const isSubmitting = single.isSubmitting || series.isSubmitting;
   const isSeries = request.seriesSize > 1;
   // The provider's own acceptance also makes the detail answer 404.
-  const isUnavailable =
-    error?.kind === 'refused' && error.status === NOT_FOUND_STATUS && !isSubmitting;
+  const isUnavailable = hasErrorStatus(error, HttpStatusCode.NotFound) && !isSubmitting;
 
   const title =
     request.providerType === 'other'
@@ -55,18 +54,7 @@ export function AcceptSheet({ listedRequest, ...callbacks }: AcceptSheetProps) {
     >
       <RequestFacts request={request} />
       {isUnavailable ? (
-        <>
-          <Notice
-            tone="warning"
-            title={t('accept.unavailableTitle')}
-            message={t('accept.unavailableMessage')}
-          />
-          <Button
-            label={t('common:actions.close')}
-            variant="secondary"
-            onPress={callbacks.onClose}
-          />
-        </>
+        <UnavailableNotice requestId={request.id} onClose={callbacks.onClose} />
       ) : (
         <>
           <TravelNotice feasibility={detail?.travelFeasibility} isLoading={isLoading} />

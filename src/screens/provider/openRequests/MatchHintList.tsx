@@ -27,7 +27,6 @@ function useHintRows(): HintRow[] {
 
   const { widerRadius, missingSkills, outsideAvailabilityCount, timeOffCount, overlapCount } =
     hints;
-  const openProfile = () => navigation.navigate('ProviderProfile');
   const rows: (HintRow | false)[] = [
     widerRadius !== null && {
       icon: Radar,
@@ -37,19 +36,22 @@ function useHintRows(): HintRow[] {
       }),
       subtitle: t('radiusFix'),
       onPress: () =>
-        navigation.navigate('ProviderProfile', { suggestedRadiusKm: widerRadius.radiusKm }),
+        navigation.navigate('ProviderProfile', {
+          initialSection: 'serviceArea',
+          suggestedRadiusKm: widerRadius.radiusKm,
+        }),
     },
     ...missingSkills.map(({ skill, requestCount: count, isInProfile }) => ({
       icon: isInProfile ? Hourglass : BadgePlus,
       title: t(isInProfile ? 'unverifiedSkill' : 'missingSkill', { count, skill }),
       subtitle: t(isInProfile ? 'unverifiedSkillFix' : 'missingSkillFix'),
-      onPress: openProfile,
+      onPress: () => navigation.navigate('ProviderProfile'),
     })),
     outsideAvailabilityCount > 0 && {
       icon: Clock,
       title: t('availability', { count: outsideAvailabilityCount }),
       subtitle: t('availabilityFix'),
-      onPress: openProfile,
+      onPress: () => navigation.navigate('ProviderProfile', { initialSection: 'availability' }),
     },
     timeOffCount > 0 && {
       icon: CalendarOff,

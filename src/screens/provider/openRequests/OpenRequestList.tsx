@@ -44,7 +44,7 @@ export function OpenRequestList() {
     <EmptyState icon={CalendarSearch} title={t('open.emptyTitle')} message={t('open.emptyMessage')}>
       <Button
         label={t('open.editProfile')}
-        onPress={() => navigation.navigate('ProviderProfile')}
+        onPress={() => navigation.navigate('ProviderProfile', { initialSection: 'serviceArea' })}
       />
     </EmptyState>
   );

@@ -1,7 +1,9 @@
+import { HttpStatusCode } from 'axios';
 import { useTranslation } from 'react-i18next';
 
 import {
   type ApiError,
+  hasErrorStatus,
   type OpenRequest,
   type SeriesAcceptance,
   useAcceptRequestMutation,
@@ -9,8 +11,6 @@ import {
 } from '../../../api';
 import { showSuccessToast } from '../../../components';
 import { useSubmit } from '../../../hooks';
-
-const CONFLICT_STATUS = 409;
 
 export interface AcceptanceCallbacks {
   onClose: () => void;
@@ -28,7 +28,7 @@ export function useAcceptance(
 
   /** A conflict is final: its message is toasted and the refetched list drops the row. */
   function closeOnConflict(error: ApiError): boolean {
-    if (error.kind === 'refused' && error.status === CONFLICT_STATUS) {
+    if (hasErrorStatus(error, HttpStatusCode.Conflict)) {
       onClose();
     }
     return false;

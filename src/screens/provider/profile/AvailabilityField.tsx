@@ -1,8 +1,8 @@
 import { useState } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { AvailabilitySlot } from '../../../api';
 import { Card, Field, Notice, Section } from '../../../components';
 import { useSession } from '../../../hooks';
 import { spacing } from '../../../theme';
@@ -11,33 +11,32 @@ import { WEEKDAYS } from '../../common';
 import { getDayRanges, type MinuteRange, replaceDayRanges, type Weekday } from './availability';
 import { DayRow } from './DayRow';
 import { DaySheet } from './DaySheet';
+import type { ProfileControl } from './useProfileForm';
 
-type AvailabilityFieldProps = {
-  value: AvailabilitySlot[];
-  onChange: (value: AvailabilitySlot[]) => void;
-  error?: string;
-};
+type AvailabilityFieldProps = { control: ProfileControl };
 
-export function AvailabilityField({ value, onChange, error }: AvailabilityFieldProps) {
+export function AvailabilityField({ control }: AvailabilityFieldProps) {
   const { t } = useTranslation('provider');
   const { timezone } = useSession();
+  const { field, fieldState } = useController({ control, name: 'availability' });
+  const slots = field.value;
   const [editedWeekday, setEditedWeekday] = useState<Weekday | null>(null);
 
   function applyRanges(weekdays: Weekday[], ranges: MinuteRange[]): void {
-    onChange(replaceDayRanges(value, weekdays, ranges));
+    field.onChange(replaceDayRanges(slots, weekdays, ranges));
     setEditedWeekday(null);
   }
 
   return (
     <Section title={t('availability.title')} detail={formatTimezone(timezone)}>
-      {value.length === 0 && <Notice tone="info" message={t('availability.empty')} />}
-      <Field error={error}>
+      {slots.length === 0 && <Notice tone="info" message={t('availability.empty')} />}
+      <Field error={fieldState.error?.message}>
         <Card style={styles.card}>
           {WEEKDAYS.map((weekday) => (
             <DayRow
               key={weekday}
               weekday={weekday}
-              slots={value}
+              slots={slots}
               onPress={() => setEditedWeekday(weekday)}
             />
           ))}
@@ -46,7 +45,7 @@ export function AvailabilityField({ value, onChange, error }: AvailabilityFieldP
       {editedWeekday !== null && (
         <DaySheet
           weekday={editedWeekday}
-          initialRanges={getDayRanges(value, editedWeekday)}
+          initialRanges={getDayRanges(slots, editedWeekday)}
           onApply={applyRanges}
           onClose={() => setEditedWeekday(null)}
         />

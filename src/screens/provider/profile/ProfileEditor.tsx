@@ -1,5 +1,5 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ProviderProfileOutput } from '../../../api';
@@ -7,7 +7,7 @@ import { FormScreen, ListGroup, ListRow } from '../../../components';
 import { useDiscardGuard, useSession } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation';
 import { ConnectionBanner } from '../../common';
-import { ProfileFields } from './ProfileFields';
+import { ProfileFields, type ProfileSection } from './ProfileFields';
 import { toProfileValues } from './profileSchema';
 import { SaveProfileButton } from './SaveProfileButton';
 import { useProfileForm } from './useProfileForm';
@@ -15,26 +15,28 @@ import { useProfileForm } from './useProfileForm';
 type ProfileEditorProps = {
   header: ReactNode;
   profile: ProviderProfileOutput;
+  initialSection?: ProfileSection;
   suggestedRadiusKm?: number;
 };
 
-export function ProfileEditor({ header, profile, suggestedRadiusKm }: ProfileEditorProps) {
+export function ProfileEditor({
+  header,
+  profile,
+  initialSection,
+  suggestedRadiusKm,
+}: ProfileEditorProps) {
   const { t } = useTranslation('provider');
   const navigation = useAppNavigation();
   const { organisation } = useSession();
-  const savedValues = toProfileValues(profile, organisation.phoneRegion);
-  const form = useProfileForm(savedValues);
+  const form = useProfileForm(toProfileValues(profile, organisation.phoneRegion));
   const { isDirty, submitCount } = form.formState;
   const { discardSheet, allowExit } = useDiscardGuard(isDirty);
 
-  // The form can open on a cached profile; a newer one replaces it unless the user has edited.
-  const loadProfile = useEffectEvent(() => {
-    if (!isDirty) {
-      form.reset(savedValues);
-      form.setValue('radiusKm', suggestedRadiusKm ?? profile.radiusKm, { shouldDirty: true });
+  useEffect(() => {
+    if (suggestedRadiusKm !== undefined) {
+      form.setValue('radiusKm', suggestedRadiusKm, { shouldDirty: true });
     }
-  });
-  useEffect(() => loadProfile(), [profile]);
+  }, [form, suggestedRadiusKm]);
 
   function closeScreen(): void {
     allowExit();
@@ -48,7 +50,11 @@ export function ProfileEditor({ header, profile, suggestedRadiusKm }: ProfileEdi
       submitCount={submitCount}
       footer={<SaveProfileButton form={form} onSuccess={closeScreen} />}
     >
-      <ProfileFields control={form.control} savedProfile={profile} />
+      <ProfileFields
+        control={form.control}
+        savedProfile={profile}
+        initialSection={initialSection}
+      />
       <ListGroup>
         <ListRow
           icon={CalendarOff}

@@ -3,19 +3,24 @@ import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ProviderProfileOutput } from '../../../api';
-import { Card, FormTextField, Section, SelectField, Stepper } from '../../../components';
-import { formatDistance } from '../../../utils';
-import { AddressField, PROVIDER_TYPES } from '../../common';
+import { Card, FormTextField, ScrollTarget, SelectField } from '../../../components';
+import { PROVIDER_TYPES } from '../../common';
 import { AvailabilityField } from './AvailabilityField';
-import { MAX_RADIUS_KM, MIN_RADIUS_KM, OTHER_TYPE_CHARACTER_LIMIT } from './profileSchema';
+import { OTHER_TYPE_CHARACTER_LIMIT } from './profileSchema';
+import { ServiceAreaSection } from './ServiceAreaSection';
 import { SkillsField } from './SkillsField';
 import type { ProfileControl } from './useProfileForm';
 
-const RADIUS_STEP_KM = 5;
+/** The sections that start below the first screenful. */
+export type ProfileSection = 'serviceArea' | 'availability';
 
-type ProfileFieldsProps = { control: ProfileControl; savedProfile?: ProviderProfileOutput };
+type ProfileFieldsProps = {
+  control: ProfileControl;
+  savedProfile?: ProviderProfileOutput;
+  initialSection?: ProfileSection;
+};
 
-export function ProfileFields({ control, savedProfile }: ProfileFieldsProps) {
+export function ProfileFields({ control, savedProfile, initialSection }: ProfileFieldsProps) {
   const { t } = useTranslation(['provider', 'common']);
   const providerType = useWatch({ control, name: 'providerType' });
   const typeOptions = PROVIDER_TYPES.map((value) => ({
@@ -60,49 +65,12 @@ export function ProfileFields({ control, savedProfile }: ProfileFieldsProps) {
         />
         <SkillsField control={control} savedProfile={savedProfile} />
       </Card>
-      <Section title={t('profile.serviceArea')}>
-        <Card>
-          <Controller
-            control={control}
-            name="baseAddress"
-            render={({ field, fieldState }) => (
-              <AddressField
-                label={t('profile.baseAddress')}
-                value={field.value}
-                onChange={field.onChange}
-                error={fieldState.error?.message}
-              />
-            )}
-          />
-          <Controller
-            control={control}
-            name="radiusKm"
-            render={({ field, fieldState }) => (
-              <Stepper
-                label={t('profile.radius')}
-                min={MIN_RADIUS_KM}
-                max={MAX_RADIUS_KM}
-                step={RADIUS_STEP_KM}
-                formatValue={formatDistance}
-                value={field.value}
-                onChange={field.onChange}
-                error={fieldState.error?.message}
-              />
-            )}
-          />
-        </Card>
-      </Section>
-      <Controller
-        control={control}
-        name="availability"
-        render={({ field, fieldState }) => (
-          <AvailabilityField
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <ScrollTarget isActive={initialSection === 'serviceArea'}>
+        <ServiceAreaSection control={control} />
+      </ScrollTarget>
+      <ScrollTarget isActive={initialSection === 'availability'}>
+        <AvailabilityField control={control} />
+      </ScrollTarget>
     </>
   );
 }

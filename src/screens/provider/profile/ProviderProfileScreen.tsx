@@ -18,11 +18,5 @@ export function ProviderProfileScreen({ navigation, route }: ScreenProps<'Provid
       </Screen>
     );
   }
-  return (
-    <ProfileEditor
-      header={header}
-      profile={query.data}
-      suggestedRadiusKm={route.params?.suggestedRadiusKm}
-    />
-  );
+  return <ProfileEditor header={header} profile={query.data} {...route.params} />;
 }

@@ -10,8 +10,6 @@ import { i18next } from '../../../localization';
 import { formatPhone, parsePhone } from '../../../utils';
 import { type AddressValue, PROVIDER_TYPES } from '../../common';
 
-export const MIN_RADIUS_KM = 1;
-export const MAX_RADIUS_KM = 100;
 const DEFAULT_RADIUS_KM = 15;
 export const OTHER_TYPE_CHARACTER_LIMIT = 60;
 

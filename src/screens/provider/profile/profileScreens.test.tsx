@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createProviderApi, pressButton } from '../../../../dev/jest/provider';
+import { pressButton } from '../../../../dev/jest/interactions';
+import { createProviderApi } from '../../../../dev/jest/provider';
 import { pickDateTime, renderApp, renderScreen, setAppState } from '../../../../dev/jest/render';
 
 const SAVE_ROUTE = 'PUT /me/provider-profile';
 
-async function renderProfile() {
-  const app = await renderScreen('ProviderProfile', undefined, { api: createProviderApi() });
+async function renderProfile(params) {
+  const app = await renderScreen('ProviderProfile', params, { api: createProviderApi() });
   await screen.findByRole('button', { name: 'Save profile' });
   return app;
 }
@@ -26,6 +27,13 @@ async function saveProfile(api) {
   await pressButton('Save profile');
   await screen.findByText('Profile saved.');
   return api.getRequests(SAVE_ROUTE)[0].body;
+}
+
+async function refetchWithNewPhone(api) {
+  api.providerData.profile.phone = '+12025550199';
+  await setAppState('background');
+  await setAppState('active');
+  await screen.findByDisplayValue('(202) 555-0199');
 }
 
 async function selectProviderType(label) {
@@ -129,16 +137,33 @@ describe('Your profile', () => {
     expect(screen.getByText(/no request will match/)).toBeOnTheScreen();
   });
 
-  it('keeps an edit when the profile is refetched', async () => {
+  it('saves a radius between the presets', async () => {
+    const { api } = await renderProfile();
+
+    fireEvent.press(screen.getByRole('radio', { name: '25 km' }));
+    await pressButton('Decrease Travel up to');
+
+    expect((await saveProfile(api)).radiusKm).toBe(24);
+  });
+
+  it('keeps the edited fields when the profile is refetched', async () => {
     const { api } = await renderProfile();
     await pressButton('Increase Travel up to');
-    api.providerData.profile.verifiedSkills = ['Wound care', 'IV therapy'];
+    await pressButton(/^Monday/);
+    await pressButton('Remove 8 AM – 4 PM');
+    await pressButton('Set hours');
 
-    await setAppState('background');
-    await setAppState('active');
+    await refetchWithNewPhone(api);
 
-    await screen.findByText('IV therapy');
-    expect(screen.getByText('20 km')).toBeOnTheScreen();
+    expect(await saveProfile(api)).toMatchObject({ radiusKm: 16, availability: [] });
+  });
+
+  it('saves a suggested radius without reverting a newer phone number', async () => {
+    const { api } = await renderProfile({ suggestedRadiusKm: 25 });
+
+    await refetchWithNewPhone(api);
+
+    expect(await saveProfile(api)).toMatchObject({ radiusKm: 25, phone: '+12025550199' });
   });
 
   it('asks before discarding an edit', async () => {

@@ -8,10 +8,12 @@ import { createProfileSchema, type ProfileValues } from './profileSchema';
 export type ProfileForm = UseFormReturn<ProfileValues, unknown, ProviderProfileInput>;
 export type ProfileControl = ProfileForm['control'];
 
-export function useProfileForm(defaultValues: ProfileValues): ProfileForm {
+/** When `savedValues` change, as when a cached profile is refetched, the unedited fields follow. */
+export function useProfileForm(savedValues: ProfileValues): ProfileForm {
   const { organisation } = useSession();
   return useForm({
     resolver: zodResolver(createProfileSchema(organisation.phoneRegion)),
-    defaultValues,
+    values: savedValues,
+    resetOptions: { keepDirtyValues: true },
   });
 }

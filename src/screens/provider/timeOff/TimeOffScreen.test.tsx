@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createAssignedRequestDetail } from '../../../../dev/InMemoryApi/fixtures/manager';
 import { createTimeOff } from '../../../../dev/InMemoryApi/fixtures/provider';
-import { createProviderApi, pressButton } from '../../../../dev/jest/provider';
-import { pickDateTime, renderScreen } from '../../../../dev/jest/render';
+import { pressButton } from '../../../../dev/jest/interactions';
+import { createProviderApi } from '../../../../dev/jest/provider';
+import { pickDateTime, renderApp, renderScreen, setOnline } from '../../../../dev/jest/render';
 
 function renderTimeOff(data) {
   return renderScreen('TimeOff', undefined, { api: createProviderApi(data) });
@@ -47,6 +48,17 @@ describe('Time off', () => {
     await pressButton(/Brookland/);
 
     expect(await screen.findByRole('heading', { name: 'Visit #1042' })).toBeOnTheScreen();
+  });
+
+  it('opens offline after a cold start, without having been opened before', async () => {
+    const app = await renderApp({ api: createProviderApi({ timeOff: [createTimeOff()] }) });
+    await screen.findByText('No matching requests');
+    await setOnline(app, false);
+    screen.unmount();
+
+    await renderScreen('TimeOff', undefined, { ...app, isSignedIn: false });
+
+    expect(await screen.findByText('5 days')).toBeOnTheScreen();
   });
 
   it('removes a period after confirmation', async () => {

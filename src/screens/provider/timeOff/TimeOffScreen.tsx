@@ -3,18 +3,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api } from '../../../api';
 import { Button, EmptyState, Screen, ScreenHeader, ScrollContent } from '../../../components';
-import { useCachedQuery, useIsOnline } from '../../../hooks';
+import { useIsOnline } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation';
 import { QueryView } from '../../common';
+import { useTimeOff } from '../queries';
 import { AddTimeOffSheet } from './AddTimeOffSheet';
 import { TimeOffCard } from './TimeOffCard';
 
 export function TimeOffScreen({ navigation }: ScreenProps<'TimeOff'>) {
   const { t } = useTranslation('provider', { keyPrefix: 'timeOff' });
   const isOnline = useIsOnline();
-  const query = useCachedQuery(api.endpoints.listTimeOff, undefined);
+  const query = useTimeOff();
   const [isAdding, setIsAdding] = useState(false);
 
   return (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Visit } from '../../../api';
 import { ConfirmSheet } from '../../../components';
-import { useSubmit, useTimeContext } from '../../../hooks';
+import { useTimeContext } from '../../../hooks';
 import { formatDuration } from '../../../utils';
 import { useVisitSteps } from './useVisitSteps';
 import { getMinutesUntilWindow } from './visitSchedule';
@@ -12,11 +12,7 @@ type EarlyCheckInSheetProps = { visit: Visit; onClose: () => void };
 export function EarlyCheckInSheet({ visit, onClose }: EarlyCheckInSheetProps) {
   const { t } = useTranslation('provider');
   const timeContext = useTimeContext();
-  const { checkIn } = useVisitSteps(visit.id);
-  const { submit, isSubmitting, isDisabled } = useSubmit(checkIn, {
-    successMessage: t('visits.checkedIn'),
-    onSuccess: onClose,
-  });
+  const { checkIn } = useVisitSteps(visit.id, onClose);
   return (
     <ConfirmSheet
       isOpen
@@ -26,9 +22,9 @@ export function EarlyCheckInSheet({ visit, onClose }: EarlyCheckInSheetProps) {
         duration: formatDuration(getMinutesUntilWindow(visit, timeContext)),
       })}
       confirmLabel={t('earlyCheckIn.confirm')}
-      isLoading={isSubmitting}
-      isConfirmDisabled={isDisabled}
-      onConfirm={submit}
+      isLoading={checkIn.isSubmitting}
+      isConfirmDisabled={checkIn.isDisabled}
+      onConfirm={checkIn.submit}
     />
   );
 }

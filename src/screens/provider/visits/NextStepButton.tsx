@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Visit } from '../../../api';
 import { Button } from '../../../components';
-import { useSubmit, useTimeContext } from '../../../hooks';
+import { useTimeContext } from '../../../hooks';
 import { useVisitSteps } from './useVisitSteps';
-import { isEarlyCheckIn } from './visitSchedule';
+import { getVisitPeriod, isEarlyCheckIn } from './visitSchedule';
 import type { VisitSheetState } from './VisitSheets';
 
 type NextStepButtonProps = {
@@ -19,9 +19,15 @@ type NextStepButtonProps = {
 export function NextStepButton({ visit, isPrimary = true, onOpenSheet }: NextStepButtonProps) {
   const { t } = useTranslation('provider');
   const timeContext = useTimeContext();
-  const steps = useVisitSteps(visit.id);
-  const startTravel = useSubmit(steps.startTravel, { successMessage: t('visits.travelStarted') });
-  const checkIn = useSubmit(steps.checkIn, { successMessage: t('visits.checkedIn') });
+  const { startTravel, checkIn } = useVisitSteps(visit.id);
+
+  function requestTravel(): void {
+    if (getVisitPeriod(visit, timeContext) === 'future') {
+      onOpenSheet({ name: 'earlyTravel', visit });
+    } else {
+      startTravel.submit();
+    }
+  }
 
   function requestCheckIn(): void {
     if (isEarlyCheckIn(visit, timeContext)) {
@@ -41,7 +47,7 @@ export function NextStepButton({ visit, isPrimary = true, onOpenSheet }: NextSte
           size={isPrimary ? 'regular' : 'compact'}
           isLoading={startTravel.isSubmitting}
           disabled={startTravel.isDisabled}
-          onPress={startTravel.submit}
+          onPress={requestTravel}
         />
       );
     case 'en_route':

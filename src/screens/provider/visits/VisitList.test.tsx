@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createAssignedRequestDetail } from '../../../../dev/InMemoryApi/fixtures/manager';
-import { createProviderApi, pressButton } from '../../../../dev/jest/provider';
+import { pressButton } from '../../../../dev/jest/interactions';
+import { createProviderApi } from '../../../../dev/jest/provider';
 import { renderApp, renderScreen, setAppState, setOnline } from '../../../../dev/jest/render';
 
 const POSITION = { lat: 38.93, lng: -76.98, accuracyM: 12 };
@@ -86,6 +87,17 @@ describe('My visits', () => {
     await setOnline(await renderVisit({ status }), false);
 
     await waitFor(() => expect(screen.getByRole('button', { name: label })).toBeDisabled());
+  });
+
+  it('keeps Check in enabled when the device reports a false offline after resuming', async () => {
+    const { services } = await renderVisit({ status: 'en_route' });
+    await setAppState('background');
+    services.networkStatus.emit(false);
+    await setAppState('active');
+
+    await pressButton('Check in');
+
+    expect(await screen.findByText('Checked in.')).toBeOnTheScreen();
   });
 
   it('withdraws with a reason', async () => {
@@ -203,6 +215,29 @@ describe('Visit detail', () => {
 
     expect(await screen.findByText('Left heel.')).toBeOnTheScreen();
     expect(screen.getByText(/^Offline — last updated/)).toBeOnTheScreen();
+  });
+
+  it('asks before starting travel to a visit on a later day', async () => {
+    const { api } = await renderVisit({
+      windowStart: '2027-01-12T15:00:00Z',
+      windowEnd: '2027-01-12T16:00:00Z',
+    });
+    fireEvent.press(screen.getByTestId('visit'));
+
+    await pressButton('Start travel');
+
+    expect(screen.getByText(/isn’t today: Tomorrow, 10:00 – 11:00 AM/)).toBeOnTheScreen();
+    expect(api.getRequests('POST /requests/:id/en-route')).toEqual([]);
+  });
+
+  it('starts travel to a visit on a later day once confirmed', async () => {
+    await renderVisit({ windowStart: '2027-01-12T15:00:00Z' });
+    fireEvent.press(screen.getByTestId('visit'));
+    await pressButton('Start travel');
+
+    await pressButton('Start travel now');
+
+    expect(await screen.findByRole('button', { name: 'Check in' })).toBeOnTheScreen();
   });
 
   it('explains that a visit has left the list', async () => {

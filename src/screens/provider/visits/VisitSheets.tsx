@@ -4,11 +4,12 @@ import type { Visit } from '../../../api';
 import { MarkMissedSheet } from '../../common';
 import { CompleteSheet } from './CompleteSheet';
 import { EarlyCheckInSheet } from './EarlyCheckInSheet';
+import { EarlyTravelSheet } from './EarlyTravelSheet';
 import { MoreSheet } from './MoreSheet';
 import { WithdrawSheet } from './WithdrawSheet';
 
 export interface VisitSheetState {
-  name: 'more' | 'earlyCheckIn' | 'complete' | 'withdraw' | 'markMissed';
+  name: 'more' | 'earlyTravel' | 'earlyCheckIn' | 'complete' | 'withdraw' | 'markMissed';
   visit: Visit;
 }
 
@@ -31,6 +32,8 @@ export function VisitSheets({ name, visit, onChange, onVisitEnd }: VisitSheetsPr
   switch (name) {
     case 'more':
       return <MoreSheet visit={visit} onClose={closeSheet} onOpenSheet={onChange} />;
+    case 'earlyTravel':
+      return <EarlyTravelSheet visit={visit} onClose={closeSheet} />;
     case 'earlyCheckIn':
       return <EarlyCheckInSheet visit={visit} onClose={closeSheet} />;
     case 'complete':

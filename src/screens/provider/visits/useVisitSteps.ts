@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import {
   api,
   type PositionReportInput,
@@ -7,13 +9,15 @@ import {
   useStartTravelMutation,
   type Visit,
 } from '../../../api';
+import { useSubmit } from '../../../hooks';
 import { useServices } from '../../../services';
 import { useAppDispatch } from '../../../store';
 
 type StepAction = PositionReportInput['action'];
 
 /** The assigned provider's transitions. Each resolves before a position is even requested. */
-export function useVisitSteps(requestId: string) {
+export function useVisitSteps(requestId: string, onSuccess?: () => void) {
+  const { t } = useTranslation('provider');
   const dispatch = useAppDispatch();
   const { geolocation } = useServices();
   const [startTravel] = useStartTravelMutation();
@@ -46,8 +50,15 @@ export function useVisitSteps(requestId: string) {
   }
 
   return {
-    startTravel: () => runStep('start_travel', startTravel({ requestId, body: {} }).unwrap()),
-    checkIn: () => runStep('check_in', checkIn({ requestId }).unwrap()),
+    startTravel: useSubmit(
+      () => runStep('start_travel', startTravel({ requestId, body: {} }).unwrap()),
+      { successMessage: t('visits.travelStarted'), onSuccess },
+    ),
+    checkIn: useSubmit(() => runStep('check_in', checkIn({ requestId }).unwrap()), {
+      successMessage: t('visits.checkedIn'),
+      onSuccess,
+    }),
+    /** Not a submission, because the note's form submits it. */
     complete: (visitNote: string) =>
       runStep('complete', completeVisit({ requestId, completeInput: { visitNote } }).unwrap()),
   };

@@ -26,7 +26,7 @@ export function isInProgress(visit: Visit): boolean {
   return visit.status !== 'accepted';
 }
 
-function getVisitPeriod(visit: Visit, context: TimeContext): VisitPeriod {
+export function getVisitPeriod(visit: Visit, context: TimeContext): VisitPeriod {
   if (isInProgress(visit) || getMinutesUntilWindow(visit, context) <= CURRENT_LEAD_MIN) {
     return 'current';
   }

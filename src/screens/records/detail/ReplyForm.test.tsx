@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { InMemoryApi } from '../../../../dev/InMemoryApi';
 import { createProviderAccount } from '../../../../dev/InMemoryApi/fixtures/accounts';
 import { createRecord } from '../../../../dev/InMemoryApi/fixtures/records';
+import { pressButton } from '../../../../dev/jest/interactions';
 import { type RenderedApp, renderScreen, setOnline } from '../../../../dev/jest/render';
 import type { PickedPhoto } from '../../../services';
 
@@ -25,13 +26,14 @@ function createPhotos(count: number, sizeBytes = 1_000): PickedPhoto[] {
   }));
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
+/** The picker resolves at once, so the press must also flush the updates that follow it. */
+function openPhotoPicker() {
+  return fireEventAsync.press(screen.getByRole('button', { name: 'Add photos' }));
 }
 
-function addPhotos({ services }: RenderedApp, photos: PickedPhoto[]) {
+async function addPhotos({ services }: RenderedApp, photos: PickedPhoto[]) {
   jest.mocked(services.photoPicker.pickPhotos).mockResolvedValue({ status: 'picked', photos });
-  pressButton('Add photos');
+  await openPhotoPicker();
 }
 
 describe('the reply', () => {
@@ -39,16 +41,16 @@ describe('the reply', () => {
     await renderReplyForm();
     fireEvent.changeText(screen.getByLabelText('Your reply'), '  ');
 
-    pressButton('Send reply');
+    await pressButton('Send reply');
 
     expect(await screen.findByText('Write a reply or add a photo.')).toBeOnTheScreen();
   });
 
   it('can be a photo alone', async () => {
-    addPhotos(await renderReplyForm(), createPhotos(1, FIVE_MEGABYTES));
+    await addPhotos(await renderReplyForm(), createPhotos(1, FIVE_MEGABYTES));
     await screen.findByLabelText('Photo 1 of 1');
 
-    pressButton('Send reply');
+    await pressButton('Send reply');
 
     expect(await screen.findByText('Fulfilled')).toBeOnTheScreen();
   });
@@ -82,7 +84,7 @@ describe('photos', () => {
     const app = await renderReplyForm();
     app.api.suspend(UPLOAD_ROUTE);
 
-    addPhotos(app, createPhotos(1));
+    await addPhotos(app, createPhotos(1));
 
     expect(await screen.findByRole('progressbar', { name: 'Uploading photo' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send reply' })).toBeDisabled();
@@ -91,7 +93,7 @@ describe('photos', () => {
   it('are limited to five, with the cause', async () => {
     const app = await renderReplyForm();
 
-    addPhotos(app, createPhotos(6));
+    await addPhotos(app, createPhotos(6));
 
     await screen.findByLabelText('Photo 5 of 5');
     expect(
@@ -103,7 +105,7 @@ describe('photos', () => {
   it('are limited to 5 MB, with the cause', async () => {
     const app = await renderReplyForm();
 
-    addPhotos(app, createPhotos(2, FIVE_MEGABYTES + 1));
+    await addPhotos(app, createPhotos(2, FIVE_MEGABYTES + 1));
 
     expect(
       await screen.findByText('2 photos weren’t added. A photo can be at most 5 MB.'),
@@ -115,11 +117,11 @@ describe('photos', () => {
     const app = await renderReplyForm();
     fireEvent.changeText(screen.getByLabelText('Your reply'), 'BP 128/82');
     app.api.timeOut(UPLOAD_ROUTE);
-    addPhotos(app, createPhotos(1));
+    await addPhotos(app, createPhotos(1));
     await screen.findByRole('button', { name: 'Retry upload' });
     app.api.restore(UPLOAD_ROUTE);
 
-    pressButton('Retry upload');
+    await pressButton('Retry upload');
 
     expect(await screen.findByLabelText('Photo 1 of 1')).toBeOnTheScreen();
     expect(screen.getByLabelText('Your reply')).toHaveDisplayValue('BP 128/82');
@@ -129,20 +131,20 @@ describe('photos', () => {
     const app = await renderReplyForm();
     fireEvent.changeText(screen.getByLabelText('Your reply'), 'BP 128/82');
     app.api.timeOut(UPLOAD_ROUTE);
-    addPhotos(app, createPhotos(1));
+    await addPhotos(app, createPhotos(1));
     await screen.findByRole('button', { name: 'Retry upload' });
 
-    pressButton('Send reply');
+    await pressButton('Send reply');
 
     expect(await screen.findByText(/A photo hasn’t uploaded/)).toBeOnTheScreen();
     expect(app.api.getRequests('POST /records/:id/reply')).toEqual([]);
   });
 
   it('can be removed before the reply is sent', async () => {
-    addPhotos(await renderReplyForm(), createPhotos(2));
+    await addPhotos(await renderReplyForm(), createPhotos(2));
     await screen.findByLabelText('Photo 2 of 2');
 
-    pressButton('Remove photo 1');
+    await pressButton('Remove photo 1');
 
     expect(await screen.findByLabelText('Photo 1 of 1')).toBeOnTheScreen();
   });
@@ -151,7 +153,7 @@ describe('photos', () => {
     const app = await renderReplyForm();
     const photos = createPhotos(1);
 
-    addPhotos(app, photos);
+    await addPhotos(app, photos);
 
     await screen.findByLabelText('Photo 1 of 1');
     expect(app.services.photoPicker.releasePhoto).toHaveBeenCalledWith(photos[0]);
@@ -161,7 +163,7 @@ describe('photos', () => {
     const { services } = await renderReplyForm();
     jest.mocked(services.photoPicker.pickPhotos).mockResolvedValue({ status: 'denied' });
 
-    pressButton('Add photos');
+    await openPhotoPicker();
 
     expect(
       await screen.findByText('HomeRounds isn’t allowed to open your photos.'),

@@ -4,8 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateRecordMutation } from '../../../api';
-import { useDiscardGuard, useFormSubmit, useTimeContext } from '../../../hooks';
-import type { Submission } from '../../../hooks/useSubmit';
+import { type Submission, useDiscardGuard, useFormSubmit, useTimeContext } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation';
 import { toZonedDateTime } from '../../../utils';
 import { createRecordRequestSchema, type RecordRequestValues } from '../schemas';

@@ -2,11 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { createMatchPreview } from '../../../../dev/InMemoryApi/fixtures/requestForm';
-import {
-  createApiWithRequest,
-  pressButton,
-  renderFilledForm,
-} from '../../../../dev/jest/requestForm';
+import { pressButton } from '../../../../dev/jest/interactions';
+import { createApiWithRequest, renderFilledForm } from '../../../../dev/jest/requestForm';
 
 function renderPreview(...overrides: Parameters<typeof createMatchPreview>) {
   const api = createApiWithRequest();
