@@ -7,6 +7,7 @@ from pydantic import AwareDatetime, BaseModel
 from sqlalchemy import select
 
 from dev.clock import SettableClock
+from dev.demo.seed import seed_demo
 from dev.mail_sink import Mail
 from homerounds.context import AppContext
 from homerounds.jobs import INTERVAL_SECONDS_BY_JOB
@@ -35,6 +36,10 @@ def create_control_router(
     @router.post("/jobs")
     async def run_jobs_now() -> None:
         await run_jobs(context)
+
+    @router.post("/demo")
+    async def create_demo() -> None:
+        await seed_demo(context)
 
     @router.get("/mail")
     async def list_mail() -> list[Mail]:

@@ -17,6 +17,7 @@ from dev.demo.people import PROVIDERS
 from dev.demo.scenarios import build_scenarios
 from dev.demo.visits import DemoVisit, add_status_events, allocate_number, build_request
 from homerounds.accounts.models import Organisation, User
+from homerounds.matching.models import DirectOffer
 from homerounds.notifications.models import Notification, NotificationKind
 from homerounds.notifications.wording import build_notification_text
 from homerounds.visits.models import ACTIVE_STATUSES, Status, StatusEvent, VisitRequest
@@ -46,6 +47,10 @@ async def refresh_current_visits(
         await session.flush()
         add_status_events(session, visit, request.id)
         add_notification(session, visit, request)
+        if visit.is_direct_offer:
+            await session.merge(
+                DirectOffer(request_id=request.id, provider_id=visit.provider.id, created_at=now)
+            )
 
 
 async def release_request(
@@ -85,11 +90,15 @@ async def assign_free_provider(session: AsyncSession, visit: DemoVisit) -> DemoV
 
 
 def add_notification(session: AsyncSession, visit: DemoVisit, request: VisitRequest) -> None:
-    """Add the notification of an offer or acceptance. The alert job adds the others."""
-    if visit.status == Status.OPEN:
+    """Add the notification of an offer, acceptance or missed visit. Jobs add the alerts."""
+    if visit.is_direct_offer:
+        user_id, kind = visit.provider.id, NotificationKind.REQUEST_OFFERED_DIRECTLY
+    elif visit.status == Status.OPEN and visit.series_id is None:
         user_id, kind = visit.provider.id, NotificationKind.REQUEST_OFFERED
     elif visit.status == Status.ACCEPTED:
         user_id, kind = visit.owner.id, NotificationKind.REQUEST_ACCEPTED
+    elif visit.missed_reason_code:
+        user_id, kind = visit.owner.id, NotificationKind.VISIT_MISSED
     else:
         return
     text = build_notification_text(kind=kind, request=request, visit_count=1, timezone=TIMEZONE)

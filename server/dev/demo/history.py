@@ -16,13 +16,14 @@ from dev.demo.visits import DemoVisit, add_status_events, allocate_number, build
 from homerounds.accounts.models import Organisation
 from homerounds.clock import get_local_date
 from homerounds.providers.models import ProviderType
-from homerounds.visits.models import Status, VisitRequest
+from homerounds.visits.models import MissedReasonCode, Status, VisitRequest
 
 HISTORY_DAY_COUNT = 31
 START_HOURS = (9, 12, 15)
 # No generated visit has a transition later than this after its window starts.
 MAX_VISIT_SPAN = timedelta(minutes=150)
 LATE_PROBABILITY = 0.07
+MISSED_PROBABILITY = 0.03
 OUTCOME_WEIGHTS = {Status.COMPLETED: 93, Status.CANCELLED: 4, Status.EXPIRED: 3}
 
 VISIT_NOTES = {
@@ -44,9 +45,13 @@ def build_transitions(
     is_late = random.random() < LATE_PROBABILITY
     arrival_delay_min = random.randint(62, 85) if is_late else random.randint(0, 35)
     checked_in_at = window_start + timedelta(minutes=arrival_delay_min)
-    return {
+    transitions = {
         Status.ACCEPTED: created_at + timedelta(minutes=random.randint(1, 14)),
         Status.EN_ROUTE: checked_in_at - timedelta(minutes=random.randint(12, 35)),
+    }
+    if random.random() < MISSED_PROBABILITY:
+        return transitions | {Status.CANCELLED: checked_in_at}
+    return transitions | {
         Status.CHECKED_IN: checked_in_at,
         Status.COMPLETED: checked_in_at + timedelta(minutes=duration_min + random.randint(-5, 5)),
     }
@@ -58,6 +63,7 @@ def build_past_visit(random: Random, provider: Provider, window_start: datetime)
     transitions = build_transitions(
         random, created_at=created_at, window_start=window_start, duration_min=duration_min
     )
+    is_missed = Status.EN_ROUTE in transitions and Status.CANCELLED in transitions
     return DemoVisit(
         patient=random.choice(PATIENTS),
         provider=provider,
@@ -68,6 +74,7 @@ def build_past_visit(random: Random, provider: Provider, window_start: datetime)
         owner=random.choice((DANA, DANA, DANA, OWEN)),
         duration_min=duration_min,
         visit_note=VISIT_NOTES[provider.provider_type] if Status.COMPLETED in transitions else None,
+        missed_reason_code=MissedReasonCode.NOT_HOME if is_missed else None,
     )
 
 

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from hashlib import sha256
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -9,8 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.demo.agency import ORGANISATION_ID, TIMEZONE
 from dev.demo.ids import build_demo_id
 from dev.demo.people import DANA, PRIYA
+from dev.demo.vitals_photo import draw_vitals_photo
 from homerounds.clock import get_local_date
-from homerounds.records.models import RecordRequest, RecordStatus, RecordType
+from homerounds.records.models import RecordAttachment, RecordRequest, RecordStatus, RecordType
 from homerounds.visits.models import VisitRequest
 
 
@@ -22,6 +24,7 @@ class DemoRecord:
     message: str = ""
     status: RecordStatus = RecordStatus.PENDING
     reply_text: str | None = None
+    has_photo: bool = False
     decline_reason: str | None = None
 
 
@@ -41,6 +44,7 @@ RECORDS = {
         due_in_days=1,
         status=RecordStatus.FULFILLED,
         reply_text="BP 128/78, pulse 72, temperature 98.2 °F, SpO2 97%.",
+        has_photo=True,
     ),
     "declined": DemoRecord(
         record_types=(RecordType.MEDICATION_LIST,),
@@ -92,3 +96,11 @@ async def refresh_record_requests(session: AsyncSession, now: datetime) -> None:
                 updated_at=answered_at or created_at,
             )
         )
+        if record.has_photo:
+            await session.flush()
+            content = draw_vitals_photo()
+            session.add(
+                RecordAttachment(
+                    record_id=record_id, upload_digest=sha256(content).digest(), content=content
+                )
+            )

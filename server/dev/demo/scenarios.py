@@ -5,6 +5,8 @@ from functools import partial
 
 from dev.demo import patients
 from dev.demo.agency import TIMEZONE
+from dev.demo.history import VISIT_NOTES
+from dev.demo.ids import build_demo_id
 from dev.demo.people import (
     CATHETER_CARE,
     GAIT_TRAINING,
@@ -19,7 +21,9 @@ from dev.demo.people import (
 )
 from dev.demo.visits import DemoVisit
 from homerounds.clock import get_local_date
-from homerounds.visits.models import Status, Urgency
+from homerounds.visits.models import MissedReasonCode, Status, Urgency
+
+SERIES_WEEK_COUNT = 4
 
 
 def build_scenarios(now: datetime) -> dict[str, DemoVisit]:
@@ -36,7 +40,36 @@ def build_scenarios(now: datetime) -> dict[str, DemoVisit]:
     build_visit = partial(
         DemoVisit, provider=PRIYA, skills=(WOUND_CARE,), created_at=add_minutes(-238)
     )
-    return {
+    series_visits = {
+        f"series/{week_index}": build_visit(
+            patient=patients.GEORGE,
+            window_start=add_days(1 + 7 * week_index, hour=13),
+            window_min=90,
+            series_id=build_demo_id("series"),
+        )
+        for week_index in range(SERIES_WEEK_COUNT)
+    }
+    return series_visits | {
+        "completed": build_visit(
+            patient=patients.JUNE,
+            window_start=add_minutes(-150),
+            transitions=accepted
+            | {
+                Status.EN_ROUTE: add_minutes(-172),
+                Status.CHECKED_IN: add_minutes(-146),
+                Status.COMPLETED: add_minutes(-103),
+            },
+            visit_note=VISIT_NOTES[PRIYA.provider_type],
+        ),
+        "missed": build_visit(
+            patient=patients.WALTER,
+            provider=MARCUS,
+            skills=(GAIT_TRAINING,),
+            window_start=add_minutes(-90),
+            transitions=accepted
+            | {Status.EN_ROUTE: add_minutes(-110), Status.CANCELLED: add_minutes(-72)},
+            missed_reason_code=MissedReasonCode.NOT_HOME,
+        ),
         "late": build_visit(
             patient=patients.ROSA,
             window_start=add_minutes(-75),
@@ -105,9 +138,8 @@ def build_scenarios(now: datetime) -> dict[str, DemoVisit]:
             urgency=Urgency.URGENT,
             notes="Home from hospital today. First antibiotic infusion.",
         ),
-        "open_later": build_visit(patient=patients.WALTER, window_start=add_minutes(345)),
-        "open_tomorrow": build_visit(
-            patient=patients.GEORGE, window_start=add_days(1, hour=13), window_min=90
+        "open_later": build_visit(
+            patient=patients.WALTER, window_start=add_minutes(345), is_direct_offer=True
         ),
         "open_in_two_days": build_visit(
             patient=patients.ARTHUR,

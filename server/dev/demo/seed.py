@@ -2,6 +2,7 @@ from dev.demo.agency import get_or_create_agency
 from dev.demo.current_visits import refresh_current_visits
 from dev.demo.history import add_history
 from dev.demo.records import refresh_record_requests
+from dev.demo.team import refresh_invite, refresh_time_off
 from homerounds.context import AppContext
 
 
@@ -13,3 +14,5 @@ async def seed_demo(context: AppContext) -> None:
         await add_history(session, organisation, now)
         await refresh_current_visits(session, organisation, now)
         await refresh_record_requests(session, now)
+        await refresh_invite(session, now)
+        await refresh_time_off(session, now)

@@ -14,6 +14,7 @@ from homerounds.accounts.models import Organisation
 from homerounds.visits.models import (
     Action,
     LocationVerdict,
+    MissedReasonCode,
     Status,
     StatusEvent,
     Urgency,
@@ -49,6 +50,10 @@ class DemoVisit:
     urgency: Urgency = Urgency.ROUTINE
     notes: str = ""
     visit_note: str | None = None
+    # Makes the cancellation in `transitions` a missed visit, reported by the provider.
+    missed_reason_code: MissedReasonCode | None = None
+    series_id: UUID | None = None
+    is_direct_offer: bool = False
 
     @property
     def status(self) -> Status:
@@ -71,12 +76,14 @@ def allocate_number(organisation: Organisation) -> int:
 
 def build_request(visit: DemoVisit, *, request_id: UUID, number: int) -> VisitRequest:
     location = visit.patient.location
+    is_cancelled_by_owner = visit.status == Status.CANCELLED and not visit.missed_reason_code
     return VisitRequest(
         id=request_id,
         org_id=ORGANISATION_ID,
         number=number,
         created_by=visit.owner.id,
         owner_id=visit.owner.id,
+        series_id=visit.series_id,
         patient_name=visit.patient.name,
         patient_phone=visit.patient.phone,
         address=location.address,
@@ -102,7 +109,8 @@ def build_request(visit: DemoVisit, *, request_id: UUID, number: int) -> VisitRe
         completed_at=visit.transitions.get(Status.COMPLETED),
         cancelled_at=visit.transitions.get(Status.CANCELLED),
         expired_at=visit.transitions.get(Status.EXPIRED),
-        cancel_reason=CANCEL_REASON if visit.status == Status.CANCELLED else None,
+        cancel_reason=CANCEL_REASON if is_cancelled_by_owner else None,
+        missed_reason_code=visit.missed_reason_code,
         visit_note=visit.visit_note,
         version=visit.version,
         created_at=visit.created_at,
@@ -131,6 +139,8 @@ def add_status_events(session: AsyncSession, visit: DemoVisit, request_id: UUID)
                 event.lng = visit.patient.location.lng
                 event.accuracy_m = 15
                 event.distance_m = 40
+            case Status.CANCELLED if visit.missed_reason_code:
+                event.action = Action.MARK_MISSED
             case Status.CANCELLED:
                 event.actor_id = visit.owner.id
                 event.reason = CANCEL_REASON

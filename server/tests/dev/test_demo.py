@@ -6,7 +6,11 @@ from sqlalchemy import func, select
 from dev.control_routes import run_jobs
 from dev.demo.people import DANA, DEMO_PASSWORD, GRACE, LOGINS, MARCUS, PRIYA
 from dev.demo.seed import seed_demo
-from homerounds.visits.models import Status, StatusEvent, VisitRequest
+from homerounds.accounts.models import Invite
+from homerounds.matching.models import DirectOffer
+from homerounds.providers.models import TimeOff
+from homerounds.records.models import RecordAttachment
+from homerounds.visits.models import ACTIVE_STATUSES, Status, StatusEvent, VisitRequest
 from tests.factories import SignedInUser
 
 BADGES = {"on_time", "at_risk", "late", "unfilled"}
@@ -77,7 +81,9 @@ async def test_no_event_is_in_the_future(context, factory, clock):
     assert latest <= clock.get_time()
 
 
-@pytest.mark.parametrize("model", [VisitRequest, StatusEvent])
+@pytest.mark.parametrize(
+    "model", [VisitRequest, StatusEvent, DirectOffer, Invite, RecordAttachment, TimeOff]
+)
 async def test_immediate_restart_adds_no_rows(context, factory, model):
     await seed_demo(context)
     expected_count = await count_rows(factory, model)
@@ -116,6 +122,7 @@ async def test_restart_does_not_double_book_a_provider(context, factory, clock, 
     assert await factory.select_rows(
         select(VisitRequest.id).where(
             VisitRequest.assigned_provider_id == provider.id,
+            VisitRequest.status.in_(ACTIVE_STATUSES),
             VisitRequest.window_start.between(booked.window_start, booked.visit_end),
         )
     ) == [booked.id]
@@ -129,6 +136,32 @@ async def test_nurse_has_open_requests_at_any_hour(context, clock, sign_in, hour
     items = await list_items(await sign_in(PRIYA), "/requests/open")
 
     assert len(items) == 6
+
+
+async def test_nurse_has_a_series(context, sign_in):
+    await seed_demo(context)
+
+    items = await list_items(await sign_in(PRIYA), "/requests/open")
+
+    assert max(item["seriesSize"] for item in items) == 4
+
+
+async def test_nurse_has_one_direct_offer(context, sign_in):
+    await seed_demo(context)
+
+    items = await list_items(await sign_in(PRIYA), "/requests/open")
+
+    assert sum(item["isDirectOffer"] for item in items) == 1
+
+
+async def test_invite_is_pending_after_a_restart(context, factory, clock):
+    await seed_demo(context)
+    clock.advance_time(timedelta(days=40))
+
+    await seed_demo(context)
+
+    [expires_at] = await factory.select_rows(select(Invite.expires_at))
+    assert expires_at > clock.get_time()
 
 
 async def test_monitor_shows_every_badge(context, sign_in):
