@@ -55,6 +55,10 @@ async function createUser(apiUrl: string, path: string, body: object): Promise<T
   };
 }
 
+export function signInUser(server: { url: string }, email: string, password: string) {
+  return createUser(server.url, '/auth/login', { email, password });
+}
+
 /** Signs up a new organisation that has SKILLS, and returns its admin. */
 export async function createAgency(
   server: { url: string },

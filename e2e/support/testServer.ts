@@ -28,6 +28,11 @@ export function createTestServer(processes: ApiProcess[]) {
       await Promise.all(clients.map((client) => client.post('/jobs')));
     },
 
+    /** Creates the demo agency around the server's current time. */
+    async seedDemo() {
+      await clients[0]?.post('/demo');
+    },
+
     /** Sends the outbox, then returns what the SMTP sink has received for `recipient`. */
     async readMail(recipient: string): Promise<Mail[]> {
       const mailboxes = await Promise.all(clients.map((client) => client.get<Mail[]>('/mail')));
