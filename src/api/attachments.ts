@@ -1,5 +1,7 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+
 import type { PickedPhoto } from '../services';
-import { api } from './api';
+import { baseQuery } from './baseQuery';
 import type { RecordDetailRead } from './generated';
 
 /** Allows 5 MB to cross a slow mobile connection. */
@@ -25,8 +27,14 @@ function readAsDataUri(blob: Blob): Promise<string> {
   });
 }
 
-/** The generator handles neither multipart requests nor binary responses. */
-export const { useUploadPhotoMutation, useGetPhotoDataUriQuery } = api.injectEndpoints({
+/**
+ * Separate from `api`, because RTK Query holds back every invalidation of an API while one
+ * of its requests is pending: a slow transfer would stop the live updates of all lists.
+ */
+export const attachmentsApi = createApi({
+  reducerPath: 'attachmentsApi',
+  baseQuery,
+  refetchOnReconnect: true,
   endpoints: (build) => ({
     uploadPhoto: build.mutation<RecordDetailRead, UploadPhotoArg>({
       query: ({ recordId, photo, onProgress }) => {
@@ -40,7 +48,6 @@ export const { useUploadPhotoMutation, useGetPhotoDataUriQuery } = api.injectEnd
           onUploadProgress: ({ progress = 0 }) => onProgress(progress),
         };
       },
-      invalidatesTags: ['records'],
     }),
     /** Given an HTTP URL, `Image` would keep the photo in its unencrypted disk cache. */
     getPhotoDataUri: build.query<string, string>({
@@ -49,3 +56,5 @@ export const { useUploadPhotoMutation, useGetPhotoDataUriQuery } = api.injectEnd
     }),
   }),
 });
+
+export const { useUploadPhotoMutation, useGetPhotoDataUriQuery } = attachmentsApi;

@@ -1,5 +1,5 @@
 export { api, type Page } from './api';
-export { useGetPhotoDataUriQuery, useUploadPhotoMutation } from './attachments';
+export { attachmentsApi, useGetPhotoDataUriQuery, useUploadPhotoMutation } from './attachments';
 export { checkConnection } from './connection';
 export {
   type ApiError,

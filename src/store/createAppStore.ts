@@ -7,7 +7,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
-import { api, createHttpClient, type ThunkExtra } from '../api';
+import { api, attachmentsApi, createHttpClient, type ThunkExtra } from '../api';
 import type { Services } from '../services';
 import { createPersistenceMiddleware, loadPersistedState } from './persistence';
 import { isSessionChange, rootReducer, type RootState } from './rootReducer';
@@ -21,6 +21,7 @@ const apiResetMiddleware: Middleware = (store) => (next) => (action) => {
   const result = next(action);
   if (isSessionChange(action)) {
     store.dispatch(api.util.resetApiState());
+    store.dispatch(attachmentsApi.util.resetApiState());
   }
   return result;
 };
@@ -37,7 +38,12 @@ export async function createAppStore(services: Services): Promise<AppStore> {
         // Both checks walk every cached list on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware, apiResetMiddleware, createPersistenceMiddleware(services)),
+      }).concat(
+        api.middleware,
+        attachmentsApi.middleware,
+        apiResetMiddleware,
+        createPersistenceMiddleware(services),
+      ),
     devTools: __DEV__,
   });
 }

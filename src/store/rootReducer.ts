@@ -1,6 +1,6 @@
 import { combineSlices, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
-import { api } from '../api';
+import { api, attachmentsApi } from '../api';
 import { accountSlice } from './accountSlice';
 import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
@@ -9,6 +9,7 @@ import { sessionEnded, sessionSlice, sessionStarted } from './sessionSlice';
 
 const combinedReducer = combineSlices(
   api,
+  attachmentsApi,
   accountSlice,
   connectionSlice,
   draftsSlice,

@@ -90,6 +90,17 @@ describe('photos', () => {
     expect(screen.getByRole('button', { name: 'Send reply' })).toBeDisabled();
   });
 
+  it('do not delay live updates while they upload', async () => {
+    const app = await renderReplyForm();
+    app.api.suspend(UPLOAD_ROUTE);
+    await addPhotos(app, createPhotos(1));
+    app.api.recordsData.records = [createRecord({ message: 'Include the weight.' })];
+
+    app.services.socketServer.send({ type: 'record_changed', subjectId: 'record-1' });
+
+    expect(await screen.findByText('Include the weight.')).toBeOnTheScreen();
+  });
+
   it('are limited to five, with the cause', async () => {
     const app = await renderReplyForm();
 

@@ -1,7 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type RecordDetailRead, toApiError, useUploadPhotoMutation } from '../../../api';
+import {
+  api,
+  getFieldError,
+  type RecordDetailRead,
+  toApiError,
+  useUploadPhotoMutation,
+} from '../../../api';
 import { showErrorToast } from '../../../components';
 import { type PickedPhoto, useServices } from '../../../services';
 import { useAppDispatch } from '../../../store';
@@ -68,6 +74,7 @@ export function usePhotoUploads(record: RecordDetailRead): PhotoUploads {
     }
     const onProgress = (progress: number) => updateUpload(photo, { progress });
     const result = await uploadPhoto({ recordId: record.id, photo, onProgress });
+    dispatch(api.util.invalidateTags(['records']));
     if (result.data !== undefined) {
       dispatch(cacheRecord(result.data));
       discardUpload(photo);
@@ -75,7 +82,7 @@ export function usePhotoUploads(record: RecordDetailRead): PhotoUploads {
     }
     const error = toApiError(result.error);
     if (error.kind === 'refused' && error.status < 500) {
-      rejectPhoto(photo, error.fieldErrors?.files ?? error.message);
+      rejectPhoto(photo, getFieldError(error, 'files') ?? error.message);
     } else {
       updateUpload(photo, { hasFailed: true });
     }
