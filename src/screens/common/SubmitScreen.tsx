@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button, FormScreen, ScreenHeader } from '../../components';
+import { Button, FormScreen, ScreenHeader, type ScreenProps } from '../../components';
 import type { Submission } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import { ConnectionBanner } from './ConnectionBanner';
@@ -11,6 +11,7 @@ type SubmitScreenProps = {
   submission: Submission<() => void>;
   /** react-hook-form's `formState.submitCount`. */
   submitCount: number;
+  background?: ScreenProps['background'];
   children: ReactNode;
 };
 
@@ -24,8 +25,8 @@ export function SubmitScreen({
   const navigation = useAppNavigation();
   return (
     <FormScreen
-      {...formScreenProps}
       background="surface"
+      {...formScreenProps}
       header={<ScreenHeader title={title} onBack={() => navigation.goBack()} />}
       banner={<ConnectionBanner />}
       footer={

@@ -1,42 +1,27 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  FormScreen,
-  FormTextField,
-  MultiSelectField,
-  ScreenHeader,
-  Section,
-} from '../../../components';
+import { Card, FormTextField, MultiSelectField, Section } from '../../../components';
 import type { ScreenProps } from '../../../navigation';
-import { ConnectionBanner, DateTimeField } from '../../common';
+import { DateTimeField, SubmitScreen } from '../../common';
 import { VisitRecords } from '../../manager/detail/VisitRecords';
 import { MAX_MESSAGE_LENGTH, MAX_REASON_LENGTH, RECORD_TYPES } from '../schemas';
 import { useRecordRequestForm } from './useRecordRequestForm';
 import { VisitReference } from './VisitReference';
 
-export function RecordRequestFormScreen({ navigation, route }: ScreenProps<'RecordRequestForm'>) {
+export function RecordRequestFormScreen({ route }: ScreenProps<'RecordRequestForm'>) {
   const { t } = useTranslation(['records', 'common']);
   const { visitRequestId } = route.params;
-  const { form, minimumDueDate, discardSheet, submit, isSubmitting, isDisabled } =
-    useRecordRequestForm(visitRequestId);
+  const { form, minimumDueDate, discardSheet, submission } = useRecordRequestForm(visitRequestId);
   const { control, formState } = form;
 
   return (
-    <FormScreen
-      header={<ScreenHeader title={t('form.title')} onBack={() => navigation.goBack()} />}
-      banner={<ConnectionBanner />}
+    <SubmitScreen
+      title={t('form.title')}
+      background="background"
+      submitLabel={t('form.submit')}
+      submission={submission}
       submitCount={formState.submitCount}
-      footer={
-        <Button
-          label={t('form.submit')}
-          onPress={submit}
-          isLoading={isSubmitting}
-          disabled={isDisabled}
-        />
-      }
     >
       <VisitReference requestId={visitRequestId} />
       <Section title={t('form.section')}>
@@ -90,6 +75,6 @@ export function RecordRequestFormScreen({ navigation, route }: ScreenProps<'Reco
       </Section>
       <VisitRecords requestId={visitRequestId} />
       {discardSheet}
-    </FormScreen>
+    </SubmitScreen>
   );
 }

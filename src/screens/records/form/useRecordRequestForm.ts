@@ -12,7 +12,8 @@ import { createRecordRequestSchema, type RecordRequestValues } from '../schemas'
 const DEFAULT_DUE_IN_DAYS = 3;
 const DATE_FORMAT = 'yyyy-MM-dd';
 
-interface RecordRequestForm extends Submission<() => void> {
+interface RecordRequestForm {
+  submission: Submission<() => void>;
   form: UseFormReturn<RecordRequestValues>;
   minimumDueDate: Date;
   discardSheet: ReactElement;
@@ -46,5 +47,5 @@ export function useRecordRequestForm(visitRequestId: string): RecordRequestForm 
     },
   );
 
-  return { ...submission, form, minimumDueDate: today.toJSDate(), discardSheet };
+  return { submission, form, minimumDueDate: today.toJSDate(), discardSheet };
 }
