@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { MultiSelect, type IMultiSelectRef } from 'react-native-element-dropdown';
 
 import { spacing } from '../theme';
+import { toggleItem } from '../utils';
 import { Badge } from './Badge';
 import { Button } from './Button';
 import { Divider } from './Divider';
 import { Field } from './Field';
 import type { Option } from './option';
 import { useDropdownProps, type DropdownFieldProps } from './useDropdownProps';
+import { VoiceOverOptions } from './VoiceOverOptions';
 
 type MultiSelectFieldProps<Value> = DropdownFieldProps<Value> & {
   value: readonly Value[];
@@ -42,20 +44,27 @@ export function MultiSelectField<Value extends string>({
 
   return (
     <Field label={fieldProps.label} hint={fieldProps.hint} error={fieldProps.error}>
-      <MultiSelect
-        {...dropdownProps}
-        ref={dropdownRef}
-        inside
-        value={[...value]}
-        // The library types its result as string[], but returns only the options' own values.
-        onChange={(values) => onChange(values as Value[])}
-        flatListProps={{ ...dropdownProps.flatListProps, ListFooterComponent: doneButton }}
-        renderSelectedItem={(option: Option<Value>) => (
-          <View style={styles.selectedItem}>
-            <Badge label={option.label} trailingIcon={X} {...getBadgeProps?.(option.value)} />
-          </View>
-        )}
-      />
+      <VoiceOverOptions
+        {...fieldProps}
+        selectedValues={value}
+        markShape="checkbox"
+        onSelect={(item) => onChange(toggleItem(value, item))}
+      >
+        <MultiSelect
+          {...dropdownProps}
+          ref={dropdownRef}
+          inside
+          value={[...value]}
+          // The library types its result as string[], but returns only the options' own values.
+          onChange={(values) => onChange(values as Value[])}
+          flatListProps={{ ...dropdownProps.flatListProps, ListFooterComponent: doneButton }}
+          renderSelectedItem={(option: Option<Value>) => (
+            <View style={styles.selectedItem}>
+              <Badge label={option.label} trailingIcon={X} {...getBadgeProps?.(option.value)} />
+            </View>
+          )}
+        />
+      </VoiceOverOptions>
     </Field>
   );
 }

@@ -65,3 +65,14 @@ it('closes on the Android back button', () => {
   expect(isHandled).toBe(true);
   expect(onClose).toHaveBeenCalledTimes(1);
 });
+
+it('keeps a typed reason on the Android back button', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { onClose } = renderSheet();
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'Car trouble');
+
+  addEventListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 });
+
+  expect(onClose).not.toHaveBeenCalled();
+});

@@ -22,6 +22,7 @@ export function ScrollContent({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, padding]}
       refreshControl={
         onRefresh && (

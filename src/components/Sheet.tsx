@@ -3,11 +3,14 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import {
   useCallback,
+  useContext,
   useEffect,
   useEffectEvent,
   useRef,
+  useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
@@ -26,7 +29,7 @@ type SheetProps = {
   title: string;
   subtitle?: string;
   badge?: ReactNode;
-  /** False ignores swipes and backdrop taps, which protects typed text. */
+  /** False ignores swipes, backdrop taps and Android's back button, which protects typed text. */
   isDismissible?: boolean;
   children: ReactNode;
 };
@@ -37,7 +40,16 @@ type SheetProps = {
  */
 export function Sheet({ isOpen, ...props }: SheetProps) {
   // An unmounted BottomSheetModal animates out by itself, still showing its last content.
-  return isOpen ? <PresentedSheet {...props} /> : null;
+  return isOpen ? <OpenSheet {...props} /> : null;
+}
+
+/** The portal is above every screen, so the sheet hides while a link or notification covers its own. */
+function OpenSheet(props: Omit<SheetProps, 'isOpen'>) {
+  const navigation = useContext(NavigationContext);
+  const [isScreenCovered, setIsScreenCovered] = useState(false);
+  useEffect(() => navigation?.addListener('blur', () => setIsScreenCovered(true)), [navigation]);
+  useEffect(() => navigation?.addListener('focus', () => setIsScreenCovered(false)), [navigation]);
+  return isScreenCovered ? null : <PresentedSheet {...props} />;
 }
 
 function PresentedSheet({
@@ -50,12 +62,18 @@ function PresentedSheet({
 }: Omit<SheetProps, 'isOpen'>) {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
-  useAndroidBackButton(onClose);
+  useAndroidBackButton(closeIfDismissible);
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
+
+  function closeIfDismissible(): void {
+    if (isDismissible) {
+      onClose();
+    }
+  }
 
   function handleDismiss(): void {
     // After an unmount this fires late, when onClose could close the next sheet instead.
@@ -89,7 +107,7 @@ function PresentedSheet({
         <View
           role="dialog"
           aria-label={title}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={closeIfDismissible}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <View style={styles.heading}>

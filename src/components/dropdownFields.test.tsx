@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 
 import { MultiSelectField } from './MultiSelectField';
 import { SelectField } from './SelectField';
@@ -31,4 +31,31 @@ it('MultiSelectField adds the chosen option to the selection', async () => {
   await chooseOption('Skills', 'IV therapy');
 
   expect(onChange).toHaveBeenCalledWith(['wound', 'iv']);
+});
+
+it('SelectField lets VoiceOver choose from a sheet', async () => {
+  const onChange = jest.fn();
+  render(<SelectField label="Skill" options={OPTIONS} value={null} onChange={onChange} />);
+
+  fireEvent(screen.getByRole('combobox'), 'accessibilityTap');
+  await userEvent.press(screen.getByRole('radio', { name: 'IV therapy' }));
+
+  expect(onChange).toHaveBeenCalledWith('iv');
+});
+
+it('MultiSelectField lets VoiceOver remove an option', async () => {
+  const onChange = jest.fn();
+  render(
+    <MultiSelectField
+      label="Skills"
+      options={OPTIONS}
+      value={['wound', 'iv']}
+      onChange={onChange}
+    />,
+  );
+
+  fireEvent(screen.getByRole('combobox'), 'accessibilityTap');
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Wound care' }));
+
+  expect(onChange).toHaveBeenCalledWith(['iv']);
 });

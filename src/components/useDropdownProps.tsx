@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StatusBar, StyleSheet, View } from 'react-native';
 
 import { colors, radii, shadows, sizes, spacing, typography } from '../theme';
 import { CheckMark } from './CheckMark';
@@ -119,6 +119,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,
+    // The library adds Android's status bar height to a position that, edge to edge, includes it.
+    transform: [{ translateY: -(StatusBar.currentHeight ?? 0) }],
     ...shadows.floating,
   },
   search: { margin: spacing.sm },

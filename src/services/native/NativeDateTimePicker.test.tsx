@@ -10,6 +10,20 @@ function confirmDialog(mode, instant) {
 }
 
 describe('NativeDateTimePicker', () => {
+  it('opens on minimumDate when the value is earlier', () => {
+    const minimumDate = new Date('2027-01-11T14:00:00Z');
+
+    render(
+      <NativeDateTimePicker
+        mode="date"
+        value={new Date('2027-01-08T05:00:00Z')}
+        minimumDate={minimumDate}
+      />,
+    );
+
+    expect(screen.UNSAFE_getByProps({ isVisible: true }).props.date).toEqual(minimumDate);
+  });
+
   it("merges Android's date and time dialogs in the given timezone", () => {
     jest.replaceProperty(Platform, 'OS', 'android');
     const onConfirm = jest.fn();

@@ -13,8 +13,9 @@ function PickerDialog({
   onConfirm,
   onCancel,
 }: DateTimePickerProps): ReactElement {
-  // The library resets the selection whenever `date` changes.
-  const [initialValue] = useState(value);
+  // The library resets the selection whenever `date` changes. Given an earlier `date`,
+  // iOS shows `minimumDate` but confirms `date`.
+  const [initialValue] = useState(minimumDate && value < minimumDate ? minimumDate : value);
   return (
     <DateTimePickerModal
       isVisible
@@ -43,7 +44,15 @@ function DateThenTimeDialogs(props: DateTimePickerProps): ReactElement {
     const { hour, minute } = DateTime.fromJSDate(pickedTime, { zone });
     props.onConfirm(DateTime.fromJSDate(pickedDate, { zone }).set({ hour, minute }).toJSDate());
   };
-  return <PickerDialog {...props} key="time" mode="time" onConfirm={confirmTime} />;
+  return (
+    <PickerDialog
+      {...props}
+      key="time"
+      mode="time"
+      minimumDate={undefined}
+      onConfirm={confirmTime}
+    />
+  );
 }
 
 export function NativeDateTimePicker(props: DateTimePickerProps): ReactElement {

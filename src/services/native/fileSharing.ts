@@ -3,6 +3,7 @@ import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 
 import type { FileDownload, FileSharing, FileSharingResult } from '../types';
+import { deleteTemporaryFile } from './temporaryFiles';
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 
@@ -47,7 +48,7 @@ export const fileSharing: FileSharing = {
     try {
       return await downloadAndShare(download, path);
     } finally {
-      await BlobUtil.fs.unlink(path);
+      await deleteTemporaryFile(path);
     }
   },
 };

@@ -10,6 +10,7 @@ import notifee, {
 
 import type { NotificationItem } from '../../api';
 import { colors } from '../../theme';
+import { trackPermissionRequest } from '../permissionPrompts';
 import type { LocalNotifications } from '../types';
 
 const CHANNEL_ID = 'visits';
@@ -55,7 +56,8 @@ export function createLocalNotifications(): LocalNotifications {
   void notifee.getInitialNotification().then((initial) => recordPress(initial?.notification));
 
   return {
-    requestPermission: async () => isAuthorized(await notifee.requestPermission()),
+    requestPermission: async () =>
+      isAuthorized(await trackPermissionRequest(notifee.requestPermission())),
     hasPermission: async () =>
       isAuthorized(await notifee.getNotificationSettings()) &&
       !(await notifee.isChannelBlocked(CHANNEL_ID)),

@@ -1,7 +1,7 @@
-import BlobUtil from 'react-native-blob-util';
 import { type Asset, launchImageLibrary } from 'react-native-image-picker';
 
 import type { PhotoPicker, PickedPhoto } from '../types';
+import { deleteTemporaryFile } from './temporaryFiles';
 
 const MAX_PHOTO_EDGE_PX = 2048;
 
@@ -32,5 +32,5 @@ export const photoPicker: PhotoPicker = {
       : { status: 'cancelled' };
   },
   // The picker returns a `file://` copy in the app's temporary directory, never the original.
-  releasePhoto: ({ uri }) => BlobUtil.fs.unlink(uri.replace('file://', '')),
+  releasePhoto: ({ uri }) => deleteTemporaryFile(uri.replace('file://', '')),
 };
