@@ -11,6 +11,7 @@ import {
   startSession,
 } from '../store';
 import { api as rtkApi, shareApiFile } from '.';
+import { REQUEST_TIMEOUT_MS } from './httpClient';
 
 function fetchAccount(store) {
   return store.dispatch(rtkApi.endpoints.getAccount.initiate(undefined, { forceRefetch: true }));
@@ -55,6 +56,18 @@ describe('baseQuery', () => {
     const { error } = await fetchAccount(store);
 
     expect([error.kind, selectIsOnline(store.getState())]).toEqual(['timeout', true]);
+  });
+
+  it("reports Android's network error at the deadline as a timeout", async () => {
+    const { store, api } = await createSignedInStore();
+    api.on('GET /me', () => {
+      jest.setSystemTime(Date.now() + REQUEST_TIMEOUT_MS);
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+    });
+
+    const { error } = await fetchAccount(store);
+
+    expect(error.kind).toBe('timeout');
   });
 
   it('goes offline when the server is unreachable', async () => {

@@ -5,7 +5,7 @@ import type { AppDispatch } from '../store';
 import { selectToken, sessionEnded } from '../store/sessionSlice';
 import { checkConnection, recordResponse } from './connection';
 import { type ApiError, createFailure, createRefusal, type Refusal } from './errors';
-import { createAuthorizationHeaders, type ThunkExtra } from './httpClient';
+import { createAuthorizationHeaders, REQUEST_TIMEOUT_MS, type ThunkExtra } from './httpClient';
 
 export interface ApiRequest extends Pick<
   AxiosRequestConfig,
@@ -37,11 +37,16 @@ export function handleRefusal(
   return createFailure('cancelled');
 }
 
-async function handleMissingResponse(error: unknown, queryApi: BaseQueryApi): Promise<ApiError> {
+async function handleMissingResponse(
+  error: unknown,
+  deadlineMs: number,
+  queryApi: BaseQueryApi,
+): Promise<ApiError> {
   if (isCancel(error)) {
     return createFailure('cancelled');
   }
-  if (isAxiosError(error) && error.code === AxiosError.ETIMEDOUT) {
+  // Android reports OkHttp's call timeout as a network error, so the deadline also decides.
+  if ((isAxiosError(error) && error.code === AxiosError.ETIMEDOUT) || Date.now() >= deadlineMs) {
     return createFailure('timeout');
   }
   // One failed request does not prove the connection lost: suspending the app also breaks it.
@@ -56,6 +61,7 @@ export const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
 ) => {
   const { httpClient } = queryApi.extra as ThunkExtra;
   const token = getToken(queryApi);
+  const deadlineMs = Date.now() + (config.timeout ?? REQUEST_TIMEOUT_MS);
   try {
     const response = await httpClient.request<unknown>({
       ...config,
@@ -70,6 +76,6 @@ export const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
     const refusal = createRefusal(response.status, response.data);
     return { error: handleRefusal(refusal, token, queryApi) };
   } catch (error) {
-    return { error: await handleMissingResponse(error, queryApi) };
+    return { error: await handleMissingResponse(error, deadlineMs, queryApi) };
   }
 };

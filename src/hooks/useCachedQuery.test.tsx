@@ -87,6 +87,30 @@ describe('useCachedQuery with QueryView', () => {
     expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen();
   });
 
+  it('keeps a response hidden when the phone goes offline after access to it ended', async () => {
+    const app = await renderLoaded();
+    app.api.refuse('GET /me', 404, { code: 'not_found', message: 'That is gone.' });
+    await advancePollingInterval();
+    await screen.findByText('That is gone.');
+
+    app.api.isOffline = true;
+    await advancePollingInterval();
+
+    expect(screen.queryByText('Lakeside Home Health')).toBeNull();
+  });
+
+  it('shows a response again when access to it returns', async () => {
+    const { api } = await renderLoaded();
+    api.refuse('GET /me', 404, { code: 'not_found', message: 'That is gone.' });
+    await advancePollingInterval();
+    await screen.findByText('That is gone.');
+
+    api.restore('GET /me');
+    await advancePollingInterval();
+
+    expect(await screen.findByText('Lakeside Home Health')).toBeOnTheScreen();
+  });
+
   it('does not poll in the background', async () => {
     const { api } = await renderLoaded();
     await setAppState('background');

@@ -26,8 +26,7 @@ export function useCachedQuery<Arg, Data>(
   arg: NoInfer<Arg> | SkipToken,
   options: QueryOptions = {},
 ): QueryState<Data> {
-  const { isPersisted = true } = options;
   const result = endpoint.useQuery(arg, useRefetchOptions(options)) as RawQueryResult<Data>;
-  const cacheKey = isPersisted && arg !== skipToken ? createCacheKey(endpoint.name, arg) : null;
-  return useQueryState(result, cacheKey);
+  const cacheKey = arg === skipToken ? null : createCacheKey(endpoint.name, arg);
+  return useQueryState(result, cacheKey, options);
 }

@@ -35,12 +35,11 @@ export function usePagedQuery<Arg extends { cursor?: string | null }, Data exten
   arg: NoInfer<Omit<Arg, 'cursor'>> | SkipToken,
   options: QueryOptions = {},
 ): PagedQueryState<Data> {
-  const { isPersisted = true } = options;
   const pagesArg = arg === skipToken ? skipToken : { endpointName: endpoint.name, arg };
   const result = api.useListPagesInfiniteQuery(pagesArg, useRefetchOptions(options));
   const pages = result.currentData?.pages;
   const currentData = useMemo(() => pages && (mergePages(pages) as Data), [pages]);
-  const cacheKey = isPersisted && arg !== skipToken ? createCacheKey('listPages', pagesArg) : null;
+  const cacheKey = arg === skipToken ? null : createCacheKey('listPages', pagesArg);
 
   const { hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = result;
   // A list reports its end only once, so a call during a refetch must not be dropped.
@@ -65,7 +64,7 @@ export function usePagedQuery<Arg extends { cursor?: string | null }, Data exten
   }
 
   return {
-    ...useQueryState({ ...result, currentData }, cacheKey),
+    ...useQueryState({ ...result, currentData }, cacheKey, options),
     hasMore: hasNextPage,
     isLoadingMore: isFetchingNextPage,
     loadMore,

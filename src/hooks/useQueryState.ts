@@ -4,10 +4,10 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { type ApiError, toApiError } from '../api';
 import { selectServerClockOffsetMs, useAppDispatch, useAppSelector } from '../store';
-import { queryCached, queryEvicted, selectCachedQuery } from '../store/queryCacheSlice';
+import { selectDenial } from '../store/deniedQueriesSlice';
+import { queryCached, selectCachedQuery } from '../store/queryCacheSlice';
 
 export const POLLING_INTERVAL_MS = 30_000;
-const ACCESS_DENIED_STATUSES = [403, 404];
 
 export interface QueryOptions {
   /** Set to false for searches and other results that are of no use offline. */
@@ -52,6 +52,7 @@ export function useRefetchOptions({ isPolled = true }: QueryOptions): RefetchOpt
   };
 }
 
+/** The key that RTK Query gives the same query. */
 export function createCacheKey(endpointName: string, queryArgs: unknown): string {
   // The serialiser sorts object keys and does not read `endpointDefinition`.
   return defaultSerializeQueryArgs({
@@ -61,37 +62,37 @@ export function createCacheKey(endpointName: string, queryArgs: unknown): string
   });
 }
 
-/** Combines a query's result with the copy stored under `cacheKey`; null stores nothing. */
+/** Combines a query's result with its stored copy. `cacheKey` is null while the query is skipped. */
 export function useQueryState<Data>(
   result: RawQueryResult<Data>,
   cacheKey: string | null,
+  { isPersisted = true }: QueryOptions,
 ): QueryState<Data> {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const clockOffsetMs = useAppSelector(selectServerClockOffsetMs);
   const { currentData, fulfilledTimeStamp, isFetching, isUninitialized } = result;
   const stored = useAppSelector((state) =>
-    currentData === undefined ? selectCachedQuery(state, cacheKey) : undefined,
+    isPersisted && currentData === undefined ? selectCachedQuery(state, cacheKey) : undefined,
   );
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  const error = result.error === undefined ? undefined : toApiError(result.error);
-  const isAccessDenied = error?.kind === 'refused' && ACCESS_DENIED_STATUSES.includes(error.status);
+  const denial = useAppSelector((state) => selectDenial(state, cacheKey));
+  const isAccessDenied = denial !== undefined;
+  const error = result.error === undefined ? undefined : (denial ?? toApiError(result.error));
   const updatedAtMs =
     currentData !== undefined && fulfilledTimeStamp !== undefined
       ? fulfilledTimeStamp + clockOffsetMs
       : stored?.updatedAt;
 
   useEffect(() => {
-    if (cacheKey === null) {
+    if (cacheKey === null || !isPersisted || isAccessDenied) {
       return;
     }
-    if (isAccessDenied) {
-      dispatch(queryEvicted(cacheKey));
-    } else if (currentData !== undefined && updatedAtMs !== undefined) {
+    if (currentData !== undefined && updatedAtMs !== undefined) {
       dispatch(queryCached({ key: cacheKey, data: currentData, updatedAt: updatedAtMs }));
     }
-  }, [dispatch, cacheKey, currentData, updatedAtMs, isAccessDenied]);
+  }, [dispatch, cacheKey, isPersisted, currentData, updatedAtMs, isAccessDenied]);
 
   const refetchIfIdle = useEffectEvent(() => {
     if (!isUninitialized && !isFetching) {

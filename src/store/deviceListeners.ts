@@ -5,6 +5,7 @@ import { checkConnection } from '../api';
 import type { NetworkStatus } from '../services';
 import { selectIsOnline } from './connectionSlice';
 import type { AppStore } from './createAppStore';
+import { revokeSignedOutTokens } from './sessionThunks';
 
 const RECONNECT_INTERVAL_MS = 5_000;
 
@@ -23,10 +24,17 @@ export function startDeviceListeners(store: AppStore, networkStatus: NetworkStat
       }
     }
 
+    function revokeTokensIfOnline(): void {
+      if (isOnline) {
+        void store.dispatch(revokeSignedOutTokens());
+      }
+    }
+
     const unsubscribeFromStore = store.subscribe(() => {
       if (selectIsOnline(store.getState()) !== isOnline) {
         isOnline = !isOnline;
         dispatch(isOnline ? actions.onOnline() : actions.onOffline());
+        revokeTokensIfOnline();
       }
     });
     const unsubscribeFromNetwork = networkStatus.subscribe((isReachable) => {
@@ -37,8 +45,10 @@ export function startDeviceListeners(store: AppStore, networkStatus: NetworkStat
     const appStateSubscription = AppState.addEventListener('change', (state) => {
       dispatch(state === 'active' ? actions.onFocus() : actions.onFocusLost());
       checkConnectionIfOffline();
+      revokeTokensIfOnline();
     });
     const reconnectTimer = setInterval(checkConnectionIfOffline, RECONNECT_INTERVAL_MS);
+    revokeTokensIfOnline();
 
     return () => {
       unsubscribeFromStore();

@@ -4,6 +4,7 @@ import { api as appApi } from '../api';
 import { selectSessionEndReason, signOut, startLiveUpdates, startSession } from '.';
 import { connectionLost, serverResponded } from './connectionSlice';
 import { EVENT_BATCH_WINDOW_MS } from './liveUpdates';
+import { queryCached } from './queryCacheSlice';
 
 const REQUEST_CHANGED = { type: 'request_changed', subjectId: null } as const;
 
@@ -32,6 +33,16 @@ it('refetches once, within a second, for a burst of events', async () => {
   await jest.advanceTimersByTimeAsync(800);
 
   expect(getRefetchCount()).toBe(1);
+});
+
+it('evicts the stored copy of a request that changed', async () => {
+  const { store, server } = await startWithVisitList();
+  const keys = ['getRequest({"requestId":"request-1"})', 'getRequest({"requestId":"request-12"})'];
+  keys.forEach((key) => store.dispatch(queryCached({ key, data: {}, updatedAt: 0 })));
+
+  server.send({ ...REQUEST_CHANGED, subjectId: 'request-1' });
+
+  expect(store.getState().queryCache.entries).toMatchObject([{ key: keys[1] }]);
 });
 
 it('keeps refetching during a steady stream of events', async () => {

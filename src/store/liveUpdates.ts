@@ -5,6 +5,7 @@ import { addTagTypes, api, includeDependentTags, type LiveMessage } from '../api
 import type { Services } from '../services';
 import { selectIsOnline } from './connectionSlice';
 import type { AppStore } from './createAppStore';
+import { subjectChanged } from './queryCacheSlice';
 import { selectToken, sessionEnded, type SessionEndReason } from './sessionSlice';
 
 /** Counted from the first event of a burst, so that a steady stream cannot postpone the refetch. */
@@ -43,8 +44,12 @@ function invalidateOnEvents(store: AppStore, { liveConnection }: Services): () =
     pendingTags.clear();
   }
 
-  const unsubscribe = liveConnection.onMessage(({ type }) => {
-    const tags = TAGS_BY_MESSAGE_TYPE[type] ?? [];
+  const unsubscribe = liveConnection.onMessage((message) => {
+    // The change may have ended this user's access. An open screen stores its refetch again.
+    if ('subjectId' in message && message.subjectId !== null) {
+      store.dispatch(subjectChanged(message.subjectId));
+    }
+    const tags = TAGS_BY_MESSAGE_TYPE[message.type] ?? [];
     if (tags.length > 0 && pendingTags.size === 0) {
       batchTimer = setTimeout(invalidatePendingTags, EVENT_BATCH_WINDOW_MS);
     }

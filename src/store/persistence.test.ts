@@ -3,7 +3,7 @@ import { createProviderAccount } from '../../dev/InMemoryApi/fixtures/accounts';
 import { createSignedInStore, flushPromises } from '../../dev/jest/store';
 import { createAppStore, selectAccount, selectToken, signOut } from '.';
 import { draftSaved } from './draftsSlice';
-import { getStorageKey } from './persistence';
+import { CREDENTIALS_KEY, getStorageKey } from './persistence';
 import { queryCached } from './queryCacheSlice';
 
 const PATIENT_NAME = 'Zoë Nguyễn 李 🙂 100%';
@@ -39,14 +39,47 @@ describe('persistence', () => {
     expect([...values, ...decodedValues].join()).not.toMatch(/Nguyễn|token-|Dana/);
   });
 
-  it('erases both storages on an offline sign-out', async () => {
+  it('erases both storages on sign-out', async () => {
+    const { store, services } = await createStoreWithPatientData();
+
+    store.dispatch(signOut());
+    await flushPromises();
+
+    expect([...services.secureStorage.items, ...services.keyValueStorage.items]).toEqual([]);
+  });
+
+  it('erases the stored data and its key on an offline sign-out', async () => {
     const { store, services, api } = await createStoreWithPatientData();
     api.isOffline = true;
 
     store.dispatch(signOut());
     await flushPromises();
 
-    expect([...services.secureStorage.items, ...services.keyValueStorage.items]).toEqual([]);
+    expect(services.keyValueStorage.items.size).toBe(0);
+    expect(services.secureStorage.items.has(CREDENTIALS_KEY)).toBe(false);
+  });
+
+  it('does not encrypt an unchanged response again', async () => {
+    const { store, services } = await createStoreWithPatientData();
+    const getLines = () =>
+      services.keyValueStorage.items.get(getStorageKey('queryCache')).split('\n');
+    const [, responseLine] = getLines();
+
+    store.dispatch(queryCached({ key: 'other', data: null, updatedAt: 2 }));
+    await flushPromises();
+
+    expect(getLines()).toEqual([expect.any(String), expect.any(String), responseLine]);
+  });
+
+  it('keeps the session and drafts for the next launch when the storage fails to read', async () => {
+    const { services } = await createStoreWithPatientData();
+    jest.spyOn(services.keyValueStorage, 'getItem').mockRejectedValueOnce(new Error('disk busy'));
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    await createAppStore(services);
+
+    const store = await createAppStore(services);
+
+    expect(store.getState().drafts).toEqual({ request: PATIENT_NAME });
   });
 
   it('stores nothing that was queued before a sign-out', async () => {

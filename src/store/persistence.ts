@@ -2,10 +2,12 @@ import type { Middleware } from '@reduxjs/toolkit';
 
 import type { Services } from '../services';
 import { decryptJson, encryptJson } from './encryption';
+import { decryptQueryCache, encryptQueryCache } from './queryCacheEncryption';
 import type { RootState } from './rootReducer';
 import type { Credentials } from './sessionSlice';
 
 export const CREDENTIALS_KEY = 'homerounds.credentials';
+const SIGNED_OUT_TOKENS_KEY = 'homerounds.signedOutTokens';
 const PERSISTED_SLICES = ['account', 'drafts', 'queryCache'] as const;
 
 type SliceName = (typeof PERSISTED_SLICES)[number];
@@ -27,17 +29,18 @@ async function eraseSession({ secureStorage, keyValueStorage }: Storages): Promi
   ]);
 }
 
-/** Resolves to undefined when the slice is absent or unreadable. */
+/** Resolves to undefined when the slice is absent or damaged. Rejects when the storage fails. */
 async function readSlice<Name extends SliceName>(
   { keyValueStorage }: Storages,
   sliceName: Name,
   { encryptionKey }: Credentials,
 ): Promise<RootState[Name] | undefined> {
+  const ciphertext = await keyValueStorage.getItem(getStorageKey(sliceName));
+  const decrypt = sliceName === 'queryCache' ? decryptQueryCache : decryptJson;
   try {
-    const ciphertext = await keyValueStorage.getItem(getStorageKey(sliceName));
     return ciphertext === null
       ? undefined
-      : (decryptJson(ciphertext, encryptionKey) as RootState[Name]);
+      : (decrypt(ciphertext, encryptionKey) as RootState[Name]);
   } catch {
     return undefined;
   }
@@ -52,7 +55,7 @@ async function readSession(storages: Storages): Promise<Partial<RootState> | und
   const [account, drafts, queryCache] = await Promise.all([
     readSlice(storages, 'account', credentials),
     readSlice(storages, 'drafts', credentials),
-    readSlice(storages, 'queryCache', credentials),
+    readSlice(storages, 'queryCache', credentials).catch(() => undefined),
   ]);
   // The iOS keychain survives an uninstall and AsyncStorage does not, so
   // credentials without a stored account belong to an earlier installation.
@@ -62,7 +65,7 @@ async function readSession(storages: Storages): Promise<Partial<RootState> | und
   return { session: { credentials, endReason: null }, account, drafts, queryCache };
 }
 
-/** Resolves to the stored session's state, or to undefined when the user must sign in. */
+/** Resolves to the stored state. After a storage error it is undefined, and nothing is erased. */
 export async function loadPersistedState(
   storages: Storages,
 ): Promise<Partial<RootState> | undefined> {
@@ -71,11 +74,18 @@ export async function loadPersistedState(
     if (state === undefined) {
       await eraseSession(storages);
     }
-    return state;
+    const tokensJson = await storages.secureStorage.getItem(SIGNED_OUT_TOKENS_KEY);
+    return { ...state, signedOutTokens: JSON.parse(tokensJson ?? '[]') as string[] };
   } catch (error) {
     reportStorageError(error);
     return undefined;
   }
+}
+
+function writeSignedOutTokens({ secureStorage }: Storages, tokens: string[]): Promise<void> {
+  return tokens.length === 0
+    ? secureStorage.removeItem(SIGNED_OUT_TOKENS_KEY)
+    : secureStorage.setItem(SIGNED_OUT_TOKENS_KEY, JSON.stringify(tokens));
 }
 
 async function writeChanges(
@@ -90,19 +100,25 @@ async function writeChanges(
       await storages.secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
     }
   }
+  if (state.signedOutTokens !== storedState.signedOutTokens) {
+    await writeSignedOutTokens(storages, state.signedOutTokens);
+  }
   if (credentials === null) {
     return;
   }
   for (const name of PERSISTED_SLICES) {
     if (state[name] !== storedState[name]) {
-      const ciphertext = encryptJson(state[name], credentials.encryptionKey);
+      const ciphertext =
+        name === 'queryCache'
+          ? encryptQueryCache(state.queryCache, credentials.encryptionKey)
+          : encryptJson(state[name], credentials.encryptionKey);
       await storages.keyValueStorage.setItem(getStorageKey(name), ciphertext);
     }
   }
 }
 
 /**
- * Mirrors the credentials to the keychain, and the persisted slices, encrypted, to
+ * Mirrors the tokens to the keychain, and the persisted slices, encrypted, to
  * key-value storage. Writes run in sequence, so none can land after a sign-out's
  * erasure. Each takes the latest state, and a failed one repeats on the next action.
  */

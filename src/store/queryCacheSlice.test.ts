@@ -1,4 +1,5 @@
 import {
+  MAX_CACHE_AGE_MS,
   MAX_CACHE_ENTRY_COUNT,
   MAX_CACHE_JSON_LENGTH,
   queryCached,
@@ -7,7 +8,7 @@ import {
 
 function cacheAll(entries) {
   return entries
-    .map(([key, data]) => queryCached({ key, data, updatedAt: 0 }))
+    .map(([key, data, updatedAt = 0]) => queryCached({ key, data, updatedAt }))
     .reduce(queryCacheSlice.reducer, undefined)
     .entries.map((entry) => entry.key);
 }
@@ -31,6 +32,16 @@ describe('queryCacheSlice', () => {
         ['new', data],
       ]),
     ).toEqual(['new']);
+  });
+
+  it('evicts an entry past the age limit when a newer response arrives', () => {
+    expect(
+      cacheAll([
+        ['expired', [], 0],
+        ['recent', [], 1],
+        ['new', [], MAX_CACHE_AGE_MS + 1],
+      ]),
+    ).toEqual(['new', 'recent']);
   });
 
   it('keeps the other entries when one response exceeds the size limit', () => {
