@@ -15,6 +15,7 @@ from homerounds.body_limit import BodyTooLargeError
 from homerounds.dependencies import get_context
 from homerounds.errors import ApiError, ErrorResponse, InvalidInputError, UnavailableError
 from homerounds.middleware import build_response_headers
+from homerounds.schemas import INVALID_EMAIL_MESSAGE
 
 logger = logging.getLogger(__name__)
 
@@ -39,7 +40,7 @@ def describe_validation_error(error: ErrorDetails) -> str:
     context = error.get("ctx", {})
     if error["type"] == "value_error":
         # Our validators raise ValueError in the users' words; EmailStr gives only a reason.
-        return str(context.get("error", "Enter a valid e-mail address."))
+        return str(context.get("error", INVALID_EMAIL_MESSAGE))
     if error["type"] == "string_too_short" and context["min_length"] == 1:
         return VALIDATION_MESSAGES["missing"]
     return VALIDATION_MESSAGES.get(error["type"], "This isn't valid.").format(**context)

@@ -18,6 +18,7 @@ from pydantic.alias_generators import to_camel
 NO_NUL_PATTERN = r"^[^\x00]*$"
 MIN_YEAR = 2000
 MAX_YEAR = 2100
+INVALID_EMAIL_MESSAGE = "Enter a valid e-mail address."
 
 
 class ApiModel(BaseModel):
@@ -41,6 +42,13 @@ def collapse_whitespace(value: object) -> object:
     return " ".join(value.split()) if isinstance(value, str) else value
 
 
+def normalise_email(address: str) -> str:
+    # In a mail header, "=?" starts an encoded word, which would decode to another address.
+    if "=?" in address:
+        raise ValueError(INVALID_EMAIL_MESSAGE)
+    return address.lower()
+
+
 def check_year(value: AwareDatetime) -> AwareDatetime:
     if not MIN_YEAR <= value.year <= MAX_YEAR:
         raise ValueError(f"Choose a year from {MIN_YEAR} to {MAX_YEAR}.")
@@ -49,7 +57,7 @@ def check_year(value: AwareDatetime) -> AwareDatetime:
 
 Name = Annotated[str, limit_text(120, min_length=1), BeforeValidator(collapse_whitespace)]
 Reason = Annotated[str, limit_text(500, min_length=1)]
-Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
+Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(normalise_email)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 Timestamp = Annotated[AwareDatetime, AfterValidator(check_year)]

@@ -29,8 +29,8 @@ class SmtpMailer:
         message = EmailMessage()
         message["From"] = self.settings.email_from
         message["To"] = recipient
-        # A header cannot hold a line break.
-        message["Subject"] = " ".join(subject.split())
+        # A header cannot hold a line break, and EmailMessage would decode one from "=?…?=".
+        message["Subject"] = " ".join(subject.split()).replace("=?", "= ?")
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=self.settings.public_url.host)
         message.set_content(body)

@@ -47,16 +47,20 @@ async def send_queued_emails(context: AppContext) -> None:
                     recipient=email.recipient, subject=email.subject, body=email.body
                 )
             except MailDeliveryError as error:
-                await record_failed_attempt(session, email=email, error=error, now=now)
+                await record_failed_attempt(session, email=email, cause=str(error), now=now)
+            except Exception as error:
+                # If it propagated, this e-mail would stay first in the queue and block the rest.
+                cause = type(error).__name__
+                await record_failed_attempt(session, email=email, cause=cause, now=now)
             else:
                 await session.delete(email)
 
 
 async def record_failed_attempt(
-    session: AsyncSession, *, email: OutboxEmail, error: MailDeliveryError, now: datetime
+    session: AsyncSession, *, email: OutboxEmail, cause: str, now: datetime
 ) -> None:
     email.attempt_count += 1
-    logger.warning("E-mail %s failed on attempt %d: %s", email.id, email.attempt_count, str(error))
+    logger.warning("E-mail %s failed on attempt %d: %s", email.id, email.attempt_count, cause)
     if now - email.created_at >= MAX_EMAIL_AGE:
         await session.delete(email)
     else:

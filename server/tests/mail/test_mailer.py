@@ -19,6 +19,15 @@ async def test_line_break_in_a_subject_stays_in_the_subject(settings, start_smtp
     assert [message["Subject"] for message in server.messages] == ["Join Lakeside Health"]
 
 
+async def test_encoded_word_in_a_subject_is_not_decoded(settings, start_smtp_server):
+    server = await start_smtp_server()
+
+    await send_email(settings, f"smtp://127.0.0.1:{server.port}", "=?utf-8?q?A=0D=0ACc:_B?=")
+
+    headers = [(message["Subject"], message["Cc"]) for message in server.messages]
+    assert headers == [("= ?utf-8?q?A=0D=0ACc:_B?=", None)]
+
+
 @pytest.mark.parametrize("url_prefix", ["smtp+starttls://", "smtps://", "smtp://user:secret@"])
 async def test_server_without_tls_receives_nothing(settings, start_smtp_server, url_prefix):
     server = await start_smtp_server()

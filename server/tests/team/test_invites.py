@@ -152,3 +152,11 @@ async def test_former_admins_tokens_stay_expired_after_a_resend(
 
     response = await accept_invite(client, created["inviteToken"])
     assert get_refusal(response) == (409, "invite_expired")
+
+
+async def test_address_that_a_mail_header_would_decode_is_refused(admin):
+    body = {"email": "=?utf-8?q?sam?=@lakeside.example"}
+
+    response = await admin.client.post("/auth/invite", json=body)
+
+    assert response.json()["fieldErrors"] == {"email": "Enter a valid e-mail address."}
