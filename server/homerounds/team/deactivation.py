@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select, update
+from sqlalchemy import ColumnElement, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from homerounds.accounts.events import publish_member_change, publish_team_change
@@ -23,7 +23,11 @@ from homerounds.team.invites import build_issued_by_criterion, expire_issued_inv
 from homerounds.team.permissions import check_is_not_last_admin, is_last_admin
 from homerounds.team.schemas import DeactivationPreview
 from homerounds.visits.models import UNFINISHED_STATUSES, Status, VisitRequest, has_status
-from homerounds.visits.reassignment import release_provider_visits, transfer_requests
+from homerounds.visits.reassignment import (
+    is_active_case_manager,
+    transfer_requests_with_history,
+)
+from homerounds.visits.reopening import release_provider_visits
 
 
 async def count_rows(session: AsyncSession, *criteria: ColumnElement[bool]) -> int:
@@ -98,26 +102,13 @@ async def transfer_to_successor(
         if (await preview_deactivation(session, member=member, now=now)).requires_successor:
             raise InvalidFieldError("successorId", "Choose who takes over the requests.")
         return
-    if not await count_rows(
-        session,
-        User.id == successor_id,
-        User.id != member.id,
-        User.org_id == member.org_id,
-        User.role == Role.CASE_MANAGER,
-        User.active.is_(True),
+    if successor_id == member.id or not await is_active_case_manager(
+        session, org_id=member.org_id, user_id=successor_id
     ):
         raise InvalidFieldError("successorId", "Choose another active case manager.")
-    await transfer_requests(
+    await transfer_requests_with_history(
         session, from_user_id=member.id, to_user_id=successor_id, actor=actor, now=now
     )
-    # Finished requests move too: only the owner can read their records or book them again.
-    await session.execute(
-        update(VisitRequest)
-        .where(VisitRequest.owner_id == member.id)
-        .values(owner_id=successor_id)
-        .execution_options(synchronize_session=False)
-    )
-    await publish_event(session, user_ids=[successor_id], event_type=EventType.RECORD_CHANGED)
 
 
 async def reactivate_member(

@@ -31,7 +31,7 @@ from homerounds.throttling.limits import INVITES_BY_ORGANISATION, INVITES_BY_REC
 from homerounds.throttling.service import count_attempts
 
 INVITE_LIFETIME = timedelta(days=7)
-SORT_KEY: TypeAdapter[tuple[str]] = TypeAdapter(tuple[Email])
+SORT_KEY_TYPE: TypeAdapter[tuple[str]] = TypeAdapter(tuple[Email])
 
 
 def build_unused_criterion(org_id: UUID) -> ColumnElement[bool]:
@@ -57,7 +57,7 @@ async def list_invites(
     is_match = build_unused_criterion(org_id) & build_search_criterion(Invite.email, search_text)
     statement = select(Invite).where(is_match).order_by(Invite.email).limit(PAGE_SIZE + 1)
     if cursor:
-        (last_email,) = decode_cursor(cursor, SORT_KEY)
+        (last_email,) = decode_cursor(cursor, SORT_KEY_TYPE)
         statement = statement.where(Invite.email > last_email)
     rows = (await session.scalars(statement)).all()
     invites, next_cursor = split_page(rows, lambda invite: (invite.email,))

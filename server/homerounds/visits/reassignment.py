@@ -1,10 +1,10 @@
-"""Moves requests away from a provider or between case managers."""
+"""Moves requests between case managers."""
 
 from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from homerounds.accounts.models import Role, User
@@ -12,43 +12,29 @@ from homerounds.accounts.sessions import Caller
 from homerounds.audit.models import AccessAction
 from homerounds.audit.service import log_action
 from homerounds.errors import ForbiddenError, InvalidFieldError
+from homerounds.live.events import EventType, publish_event
 from homerounds.notifications.delivery import notify_users
 from homerounds.notifications.models import NotificationKind
-from homerounds.providers.service import lock_profile
 from homerounds.visits.access import check_visible, lock_organisation, lock_request, lock_requests
-from homerounds.visits.broadcasts import notify_per_series, publish_changes
+from homerounds.visits.broadcasts import publish_changes
 from homerounds.visits.inputs import TransferAllInput
 from homerounds.visits.models import (
-    ACTIVE_STATUSES,
     UNFINISHED_STATUSES,
-    Action,
-    Status,
     VisitRequest,
     has_status,
 )
-from homerounds.visits.reopening import offer_or_expire
-from homerounds.visits.transitions import apply_transition
 
 
-async def release_provider_visits(
-    session: AsyncSession, *, provider_id: UUID, actor: Caller, now: datetime
+async def log_transfer(
+    session: AsyncSession, *, numbers: Sequence[int], owner_id: UUID, actor: Caller, now: datetime
 ) -> None:
-    """Reopen a deactivated provider's visits. A checked-in visit is left for its owner to end."""
-    await lock_profile(session, user_id=provider_id)
-    visits = await lock_requests(
+    await log_action(
         session,
-        VisitRequest.org_id == actor.org_id,
-        VisitRequest.assigned_provider_id == provider_id,
-        has_status(*ACTIVE_STATUSES),
-    )
-    released = [visit for visit in visits if visit.status is not Status.CHECKED_IN]
-    await apply_transition(
-        session, requests=released, action=Action.RELEASE_DEACTIVATED, actor=actor, now=now
-    )
-    await offer_or_expire(session, requests=released, excluded_provider_id=provider_id, now=now)
-    owner_ids = {visit: {visit.owner_id} for visit in visits if visit.status is Status.CHECKED_IN}
-    await notify_per_series(
-        session, recipients=owner_ids, kind=NotificationKind.PROVIDER_DEACTIVATED, now=now
+        actor=actor,
+        action=AccessAction.REQUESTS_TRANSFERRED,
+        request_numbers=numbers,
+        subject_id=owner_id,
+        now=now,
     )
 
 
@@ -68,14 +54,8 @@ async def change_owner(
         request.owner_id = owner_id
         request.updated_at = now
     await publish_changes(session, requests=requests, other_ids=previous_owner_ids)
-    await log_action(
-        session,
-        actor=actor,
-        action=AccessAction.REQUESTS_TRANSFERRED,
-        request_numbers=[request.number for request in requests],
-        subject_id=owner_id,
-        now=now,
-    )
+    numbers = [request.number for request in requests]
+    await log_transfer(session, numbers=numbers, owner_id=owner_id, actor=actor, now=now)
     if owner_id != actor.id:
         await notify_users(
             session,
@@ -101,15 +81,43 @@ async def transfer_requests(
     return len(requests)
 
 
+async def transfer_requests_with_history(
+    session: AsyncSession, *, from_user_id: UUID, to_user_id: UUID, actor: Caller, now: datetime
+) -> None:
+    """Transfer finished requests too: only the owner can read their records or book them again."""
+    is_owned = VisitRequest.owner_id == from_user_id
+    # A series has finished and unfinished requests, so both kinds are locked in one id order.
+    await session.execute(
+        select(VisitRequest.id)
+        .where(is_owned)
+        .order_by(VisitRequest.id)
+        .with_for_update(key_share=True)
+    )
+    await transfer_requests(
+        session, from_user_id=from_user_id, to_user_id=to_user_id, actor=actor, now=now
+    )
+    finished_numbers = await session.scalars(
+        update(VisitRequest)
+        .where(is_owned)
+        .values(owner_id=to_user_id)
+        .returning(VisitRequest.number)
+        .execution_options(synchronize_session=False)
+    )
+    if numbers := finished_numbers.all():
+        await log_transfer(session, numbers=numbers, owner_id=to_user_id, actor=actor, now=now)
+        await publish_event(session, user_ids=[to_user_id], event_type=EventType.RECORD_CHANGED)
+
+
+async def is_active_case_manager(session: AsyncSession, *, org_id: UUID, user_id: UUID) -> bool:
+    is_match = exists().where(
+        User.id == user_id, User.org_id == org_id, User.role == Role.CASE_MANAGER, User.active
+    )
+    return bool(await session.scalar(select(is_match)))
+
+
 async def check_new_owner(session: AsyncSession, *, owner_id: UUID, caller: Caller) -> None:
     await lock_organisation(session, caller=caller)
-    is_case_manager = exists().where(
-        User.id == owner_id,
-        User.org_id == caller.org_id,
-        User.role == Role.CASE_MANAGER,
-        User.active,
-    )
-    if not await session.scalar(select(is_case_manager)):
+    if not await is_active_case_manager(session, org_id=caller.org_id, user_id=owner_id):
         raise InvalidFieldError("ownerId", "Choose an active case manager.")
 
 

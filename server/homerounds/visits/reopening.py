@@ -8,11 +8,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from homerounds.accounts.sessions import Caller
 from homerounds.errors import ConflictError, InvalidFieldError
-from homerounds.visits.access import check_owner, lock_request
+from homerounds.notifications.models import NotificationKind
+from homerounds.visits.access import check_owner, lock_request, lock_requests
 from homerounds.visits.booking import StaleVersionError
-from homerounds.visits.broadcasts import find_matches, offer_requests
+from homerounds.visits.broadcasts import find_matches, notify_per_series, offer_requests
 from homerounds.visits.inputs import ReleaseInput, ReopenInput
-from homerounds.visits.models import Action, VisitRequest
+from homerounds.visits.models import ACTIVE_STATUSES, Action, Status, VisitRequest, has_status
 from homerounds.visits.transitions import (
     apply_transition,
     apply_unless_retry,
@@ -72,6 +73,30 @@ async def release_provider(
         reason=body.reason,
     )
     await offer_or_expire(session, requests=[request], excluded_provider_id=provider_id, now=now)
+
+
+async def release_provider_visits(
+    session: AsyncSession, *, provider_id: UUID, actor: Caller, now: datetime
+) -> None:
+    """Reopen a deactivated provider's visits. The caller holds their profile's lock.
+
+    A checked-in visit is left for its owner to end.
+    """
+    visits = await lock_requests(
+        session,
+        VisitRequest.org_id == actor.org_id,
+        VisitRequest.assigned_provider_id == provider_id,
+        has_status(*ACTIVE_STATUSES),
+    )
+    released = [visit for visit in visits if visit.status is not Status.CHECKED_IN]
+    await apply_transition(
+        session, requests=released, action=Action.RELEASE_DEACTIVATED, actor=actor, now=now
+    )
+    await offer_or_expire(session, requests=released, excluded_provider_id=provider_id, now=now)
+    owner_ids = {visit: {visit.owner_id} for visit in visits if visit.status is Status.CHECKED_IN}
+    await notify_per_series(
+        session, recipients=owner_ids, kind=NotificationKind.PROVIDER_DEACTIVATED, now=now
+    )
 
 
 def needs_reopening(*, window_start: datetime, last_action: Action | None, now: datetime) -> bool:

@@ -159,3 +159,11 @@ async def test_wrong_password_keeps_the_account_open(nurse):
 
     assert list(response.json()["fieldErrors"]) == ["password"]
     assert (await nurse.client.get("/me")).status_code == 200
+
+
+async def test_handover_of_finished_requests_is_in_the_access_log(admin, manager, caseload):
+    await deactivate_member(admin, manager, successor=admin)
+
+    entries = (await admin.client.get("/access-log")).json()["items"]
+    transfers = [entry for entry in entries if entry["action"] == "requests_transferred"]
+    assert sum(entry["requestCount"] for entry in transfers) == len(VISIT_STATUSES)
