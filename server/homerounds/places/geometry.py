@@ -9,6 +9,12 @@ class Position(NamedTuple):
     lng: float
 
 
+class ZipArea(NamedTuple):
+    city: str
+    region: str
+    centre: Position
+
+
 def estimate_distance_km(first: Position, second: Position) -> float:
     """Return the distance on a flat projection, which is accurate within a region."""
     east_degrees = (second.lng - first.lng) * math.cos(math.radians(first.lat))

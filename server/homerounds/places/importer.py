@@ -6,8 +6,8 @@ from dataclasses import dataclass, field
 from psycopg import Connection
 
 from homerounds.places.candidates import ADDRESS_COLUMNS
-from homerounds.places.geometry import Position
-from homerounds.places.records import AddressBuilder, InvalidRecordError, SourceRecord, ZipArea
+from homerounds.places.geometry import Position, ZipArea
+from homerounds.places.records import AddressBuilder, InvalidRecordError, SourceRecord
 
 # Where a record is in its file, and the record or the reason that it could not be read.
 LocatedRecord = tuple[str, SourceRecord | InvalidRecordError]

@@ -1,19 +1,29 @@
 """Splits a typed address into its unit, its ZIP code and the remaining words."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
-from homerounds.places.words import split_words
+from homerounds.places.words import build_key, split_words
 
 UNIT_PATTERN = re.compile(
     r"""
     \b(?:apartment|apt|unit|suite|ste|room|rm|floor|building|bldg|lot|trailer|trlr|space|spc)
         (?![a-z]) [.:\s]* (?:\#\s*|no\b\.?\s*)?
+        (?![0-9]{5}(?:-[0-9]{4})?$)  # In "5 Open Space 02139", that is the ZIP code.
         (?:[a-z]{0,2}-?[0-9]+[a-z]{0,2}(?:-[a-z0-9]+)?|[a-z]|ph|rear|front|upper|lower)\b
-    | \b[0-9]+(?:st|nd|rd|th)\s+(?:floor|fl)\b\.?
-    | \bfl\.?\s*[0-9]{1,2}\b  # With more digits it is Florida and a ZIP code.
+    | \b(?:[0-9]+(?:st|nd|rd|th)|ground|first|second|third|top)\s+(?:floor|fl)\b\.?
+    | \bfl\.?\s*(?!3[2-4]?$)[0-9]{1,2}\b  # "FL 33" and "FL 33101" are Florida and its ZIP code.
     | (?<!^)\#\s*[a-z0-9][a-z0-9-]*  # At the start it marks the house number,
     | ^\#\s*[a-z0-9-]+(?=[,\s]+[0-9]+\s)  # unless one follows.
+    """,
+    re.IGNORECASE | re.VERBOSE,
+)
+# A number after the street, as in "18 Clary St 2B". In "5 County Rd 12" it is the road's own.
+BARE_UNIT_PATTERN = re.compile(
+    r"""
+    (?P<street>[0-9].*[a-z]\.?) ,?\s
+    (?P<unit>(?:[a-z]-?)?[1-9][0-9]{0,3}(?:-?[a-z])?)
+    (?P<locality>[,\s].*|)
     """,
     re.IGNORECASE | re.VERBOSE,
 )
@@ -50,6 +60,15 @@ def parse_query(typed_text: str) -> AddressQuery:
     text = REPEATED_SEPARATOR_PATTERN.sub(", ", text).strip(", ")
     remainder, postcode = split_postcode(COUNTRY_PATTERN.sub("", text))
     return AddressQuery(text, unit, postcode, split_words(remainder)[:MAX_WORD_COUNT])
+
+
+def split_bare_unit(query: AddressQuery) -> tuple[AddressQuery, str] | None:
+    """Read an unlabelled number in `query` as its unit. Also return the preceding street's key."""
+    match = None if query.unit else BARE_UNIT_PATTERN.fullmatch(query.text)
+    if match is None:
+        return None
+    unit_query = replace(parse_query(match["street"] + match["locality"]), unit=match["unit"])
+    return unit_query, build_key(match["street"])
 
 
 def list_word_orders(words: list[str]) -> list[list[str]]:

@@ -4,10 +4,10 @@ from enum import IntEnum
 from typing import NamedTuple
 
 from homerounds.places.candidates import AddressRow
-from homerounds.places.geometry import Position, estimate_distance_km
-from homerounds.places.words import GENERIC_WORDS, abbreviate_word, is_word_prefix
+from homerounds.places.geometry import Position, ZipArea, estimate_distance_km
+from homerounds.places.words import GENERIC_WORDS, abbreviate_word, build_key, is_word_prefix
 
-# An address that has no postcode is taken to be in a typed ZIP code within this distance.
+# Within this distance, an address that has no postcode may be in the typed ZIP code.
 SAME_POSTCODE_DISTANCE_KM = 15
 # Farther than this from the typed ZIP code, an address of the same name is another town's.
 SIMILAR_ADDRESS_DISTANCE_KM = 50
@@ -50,10 +50,17 @@ def is_street_word(word: str) -> bool:
     return abbreviate_word(word) in GENERIC_WORDS or len(word) == 1 or not word.isalpha()
 
 
+def is_in_town(address: AddressRow, *, area: ZipArea, locality_words: list[str]) -> bool:
+    """Return whether the ZIP code or the typed `locality_words` name the town of `address`."""
+    city_key = build_key(address.city)
+    typed_key = " ".join(map(abbreviate_word, locality_words))
+    return city_key == build_key(area.city) or f" {city_key} " in f" {typed_key} "
+
+
 def match_address(
-    address: AddressRow, *, words: list[str], postcode: str, centre: Position | None
+    address: AddressRow, *, words: list[str], postcode: str, area: ZipArea | None
 ) -> Match | None:
-    """Return None if `address` is not worth offering. `centre` is that of a known `postcode`."""
+    """Return None if `address` is not worth offering. `area` is that of a known `postcode`."""
     street_words = address.street_key.split()
     indexes = align_street(words, street_words)
     if len(indexes) < min(2, len(words)) and words[0].isdigit():
@@ -61,14 +68,18 @@ def match_address(
     if not indexes:
         return None
 
+    other_words = words[len(indexes) :]
     is_in_postcode = bool(postcode) and postcode == address.postcode
-    if centre and not is_in_postcode:
-        distance_km = estimate_distance_km(centre, Position(address.lat, address.lng))
+    if area and not is_in_postcode:
+        distance_km = estimate_distance_km(area.centre, Position(address.lat, address.lng))
         if distance_km > SIMILAR_ADDRESS_DISTANCE_KM:
             return None
-        is_in_postcode = not address.postcode and distance_km <= SAME_POSTCODE_DISTANCE_KM
+        is_in_postcode = (
+            not address.postcode
+            and distance_km <= SAME_POSTCODE_DISTANCE_KM
+            and is_in_town(address, area=area, locality_words=other_words)
+        )
 
-    other_words = words[len(indexes) :]
     locality_words = address.locality_key.split()
     unmatched_words = [
         word

@@ -7,7 +7,7 @@ from functools import lru_cache
 from typing import NamedTuple
 
 from homerounds.places.candidates import AddressRow
-from homerounds.places.geometry import Position, estimate_distance_km
+from homerounds.places.geometry import Position, ZipArea, estimate_distance_km
 from homerounds.places.words import DIRECTIONS, build_key
 
 MAX_FIELD_LENGTH = 100
@@ -25,6 +25,7 @@ CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\ud800-\udfff]")
 DATE_PATTERN = re.compile(
     r"JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC|/[0-9]+/|[0-9]{4}-[0-9]{2}-[0-9]{2}"
 )
+POSSESSIVE_PATTERN = re.compile(r"(?<=['’])S\b")
 MISSING_VALUES = {"n/a", "#n/a", "na", "null", "<null>", "none", "nan", "-"}
 
 
@@ -41,12 +42,6 @@ class SourceRecord(NamedTuple):
     lng: str = ""
 
 
-class ZipArea(NamedTuple):
-    city: str
-    region: str
-    centre: Position
-
-
 class InvalidRecordError(Exception):
     """The message is the reason in the import report, where it follows "12 with"."""
 
@@ -60,19 +55,21 @@ def clean_text(text: str) -> str:
     return "" if cleaned_text.lower() in MISSING_VALUES else cleaned_text
 
 
+def capitalise_word(word: str) -> str:
+    """Capitalise a lower-case `word`: "NW", "5th", "O'Brien" or "Mary's"."""
+    if word in DIRECTIONS.values():
+        return word.upper()
+    if word[0].isdigit():
+        return word
+    return POSSESSIVE_PATTERN.sub("s", word.title())
+
+
 @lru_cache(CACHE_SIZE)
 def normalise_name(text: str) -> tuple[str, str]:
     """Return `text` for display, capitalised if it has one letter case, and its search key."""
     name = clean_text(text)
     if name.isupper() or name.islower():
-        name = " ".join(
-            word.upper()
-            if word in DIRECTIONS.values()
-            else word
-            if word[0].isdigit()
-            else word.title()
-            for word in name.lower().split()
-        )
+        name = " ".join(map(capitalise_word, name.lower().split()))
     return name, build_key(name)
 
 

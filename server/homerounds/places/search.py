@@ -4,26 +4,28 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from homerounds.places.candidates import AddressRow, select_by_prefix, select_by_words
-from homerounds.places.geometry import Position
+from homerounds.places.geometry import Position, ZipArea
 from homerounds.places.models import GeocodePrecision, Postcode
-from homerounds.places.query import AddressQuery, list_word_orders, parse_query
+from homerounds.places.query import AddressQuery, list_word_orders, parse_query, split_bare_unit
 from homerounds.places.ranking import Grade, Match, match_address
 from homerounds.places.schemas import Place
 
 MAX_PLACE_COUNT = 8
 
-SELECT_CENTRE = select(Postcode.lat, Postcode.lng).where(Postcode.code == bindparam("code"))
+SELECT_ZIP_AREA = select(Postcode.city, Postcode.region, Postcode.lat, Postcode.lng).where(
+    Postcode.code == bindparam("code")
+)
 
 
-async def find_centre(session: AsyncSession, *, postcode: str) -> Position | None:
+async def find_zip_area(session: AsyncSession, *, postcode: str) -> ZipArea | None:
     if not postcode:
         return None
-    row = (await session.execute(SELECT_CENTRE, {"code": postcode})).first()
-    return Position(*row) if row else None
+    row = (await session.execute(SELECT_ZIP_AREA, {"code": postcode})).first()
+    return ZipArea(row.city, row.region, Position(row.lat, row.lng)) if row else None
 
 
 async def find_matches(
-    session: AsyncSession, *, words: list[str], postcode: str = "", centre: Position | None = None
+    session: AsyncSession, *, words: list[str], postcode: str = "", area: ZipArea | None = None
 ) -> list[Match]:
     """Return the best match of each address, best first."""
     word_orders = list_word_orders(words)
@@ -33,7 +35,7 @@ async def find_matches(
             match
             for address in addresses
             for order in word_orders
-            if (match := match_address(address, words=order, postcode=postcode, centre=centre))
+            if (match := match_address(address, words=order, postcode=postcode, area=area))
         ]
 
     matches = match_addresses(
@@ -75,6 +77,28 @@ def has_exact_match(matches: list[Match]) -> bool:
     return any(match.grade is Grade.EXACT for match in matches)
 
 
+def build_address_places(matches: list[Match], query: AddressQuery) -> list[Place]:
+    return [build_address_place(match.address, query) for match in matches[:MAX_PLACE_COUNT]]
+
+
+async def find_bare_unit_places(
+    session: AsyncSession, *, query: AddressQuery, area: ZipArea | None
+) -> list[Place]:
+    """Return the listed addresses that `query` names exactly if its bare number is a unit."""
+    if (split := split_bare_unit(query)) is None:
+        return []
+    unit_query, street_key = split
+    matches = await find_matches(
+        session, words=unit_query.words, postcode=query.postcode, area=area
+    )
+    exact_matches = [
+        match
+        for match in matches
+        if match.grade is Grade.EXACT and match.address.street_key == street_key
+    ]
+    return build_address_places(exact_matches, unit_query)
+
+
 async def find_places(session: AsyncSession, *, typed_text: str) -> list[Place]:
     query = parse_query(typed_text)
     if not query.words:
@@ -84,15 +108,19 @@ async def find_places(session: AsyncSession, *, typed_text: str) -> list[Place]:
         # In "Ventura Blvd 12345", the five digits may be the house number.
         matches = await find_matches(session, words=[query.postcode, *query.words])
         if has_exact_match(matches):
-            return [
-                build_address_place(match.address, query) for match in matches[:MAX_PLACE_COUNT]
-            ]
+            return build_address_places(matches, query)
 
-    centre = await find_centre(session, postcode=query.postcode)
-    matches = await find_matches(session, words=query.words, postcode=query.postcode, centre=centre)
-    places = [build_address_place(match.address, query) for match in matches[:MAX_PLACE_COUNT]]
-    if centre and not has_exact_match(matches):
+    area = await find_zip_area(session, postcode=query.postcode)
+    matches = await find_matches(session, words=query.words, postcode=query.postcode, area=area)
+    if all(match.grade is Grade.SIMILAR for match in matches) and (
+        places := await find_bare_unit_places(session, query=query, area=area)
+    ):
+        return places
+
+    places = build_address_places(matches, query)
+    if area and not has_exact_match(matches):
         # The typed address precedes any address that contradicts it.
         partial_count = sum(match.grade is Grade.PARTIAL for match in matches)
-        places.insert(min(partial_count, MAX_PLACE_COUNT - 1), build_postcode_place(centre, query))
+        fallback = build_postcode_place(area.centre, query)
+        places.insert(min(partial_count, MAX_PLACE_COUNT - 1), fallback)
     return places[:MAX_PLACE_COUNT]

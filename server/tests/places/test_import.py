@@ -202,3 +202,9 @@ def test_bad_file_is_refused_in_one_line(import_file, name, content, options, ex
     [message] = result.stderr.splitlines()
     assert result.exit_code == 1
     assert expected_cause in message
+
+
+def test_possessive_in_a_capitalised_name_stays_in_lower_case(import_file, select_addresses):
+    import_file("LON,LAT,STREET,CITY\n-71,42,9 O'SHEA'S LN,BOSTON\n")
+
+    assert select_addresses()[0][0] == "9 O'Shea's Ln"

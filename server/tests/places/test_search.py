@@ -17,6 +17,9 @@ ADDRESSES = """LON,LAT,NUMBER,STREET,CITY,REGION,POSTCODE
 -71.087,42.368,30,N Park Ave,Cambridge,MA,02139
 -80.191,25.771,12345,Coral Way,Miami,FL,33101
 -104.771,39.825,7080,N Tower Rd,Denver,CO,
+-71.101,42.371,10,Broadway,Somerville,MA,
+-71.102,42.372,5,County Rd,Cambridge,MA,02139
+-71.103,42.373,5,County Rd 12,Cambridge,MA,02139
 """
 
 
@@ -104,6 +107,11 @@ async def test_last_word_may_be_a_direction_or_the_start_of_a_name(search):
         ("#4, 18 Clary St 02139", "#4"),
         ("18 Clary St, 2nd floor, 02139", "2nd floor"),
         ("18 Clary St Bldg 3 Suite #210 02139", "Bldg 3, Suite #210"),
+        ("18 Clary St, second floor 02139", "second floor"),
+        ("18 Clary St Fl 3, 02139", "Fl 3"),
+        ("18 Clary St 2B", "2B"),
+        ("18 Clary Street, 204, Cambridge MA 02139", "204"),
+        ("18 Clary St. B-2 02139", "B-2"),
     ],
 )
 async def test_unit_is_returned_apart_from_the_label(search, query, expected_unit):
@@ -120,12 +128,29 @@ async def test_unit_is_returned_apart_from_the_label(search, query, expected_uni
         "5 Stem St 02139",
         "5 Lott St 02139",
         "5 Rooms Way 02139",
+        "5 Open Space 02139",
+        "7 State Route 9 02139",
     ],
 )
 async def test_street_name_is_not_taken_for_a_unit(search, query):
     place = (await search(query))[0]
 
     assert (place["label"], place["addressUnit"]) == (query, "")
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_label"),
+    [
+        ("5 County Rd 12", "5 County Rd 12, Cambridge, MA 02139"),
+        ("5 County Rd 1", "5 County Rd 12, Cambridge, MA 02139"),
+        ("18 Clary St, Miami FL 33", "18 Clary St, Miami, FL 33101"),
+        ("18 Clary St 021", CLARY),
+    ],
+)
+async def test_road_number_or_unfinished_postcode_is_not_a_unit(search, query, expected_label):
+    place = (await search(query))[0]
+
+    assert (place["label"], place["addressUnit"]) == (expected_label, "")
 
 
 async def test_unlisted_address_is_kept_as_typed_at_its_postcode_centre(search):
@@ -175,6 +200,17 @@ async def test_fallback_follows_an_address_that_the_query_shortens(search):
 
 async def test_listed_address_has_no_fallback(search):
     assert "postcode" not in [place["geocodePrecision"] for place in await search(CLARY)]
+
+
+@pytest.mark.parametrize("query", ["10 Broadway, Cambridge MA 02139", "10 Broadway 02139"])
+async def test_fallback_precedes_the_next_towns_address_with_no_postcode(search, query):
+    assert list_labels(await search(query)) == [query, "10 Broadway, Somerville, MA"]
+
+
+async def test_typed_town_confirms_an_address_with_no_postcode(search):
+    places = await search("10 Broadway, Somerville, Massachusetts 02139")
+
+    assert list_labels(places) == ["10 Broadway, Somerville, MA"]
 
 
 async def test_same_street_far_from_the_typed_postcode_is_not_offered(search):
