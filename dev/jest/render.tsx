@@ -85,6 +85,15 @@ export function renderComponent(
   );
 }
 
+/** Stores what has loaded, kills the app and launches it again with no network. */
+export async function relaunchOffline(app: RenderedApp): Promise<void> {
+  // redux-persist writes on a timer.
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  screen.unmount();
+  app.api.isOffline = true;
+  await renderApp({ ...app, isSignedIn: false });
+}
+
 /** Cuts or restores the connection, and lets the app notice. */
 export async function setOnline({ api, services }: RenderedApp, isOnline: boolean): Promise<void> {
   api.isOffline = !isOnline;

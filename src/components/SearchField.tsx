@@ -7,13 +7,15 @@ import { colors } from '../theme';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
 
+/** The server refuses a longer search text. */
+const MAX_LENGTH = 120;
+
 type SearchFieldProps = {
   value: string;
   onChange: (value: string) => void;
   /** Also the accessible name. */
   placeholder: string;
   autoFocus?: boolean;
-  maxLength?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -30,6 +32,7 @@ export function SearchField({ value, onChange, style, ...inputProps }: SearchFie
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
+      maxLength={MAX_LENGTH}
       accessory={
         value !== '' && (
           <IconButton

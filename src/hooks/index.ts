@@ -6,6 +6,7 @@ export { useFormSubmit } from './useFormSubmit';
 export { useIsOnline } from './useIsOnline';
 export { useNow } from './useNow';
 export { type PagedQueryState, usePagedQuery } from './usePagedQuery';
+export { usePrefetchQueries } from './usePrefetchQueries';
 export type { QueryState } from './useQueryState';
 export { type Session, useSession } from './useSession';
 export { type Submission, useSubmit } from './useSubmit';

@@ -4,6 +4,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import type { MonitorScope } from '../api';
 import type { AccessLogParamList } from '../screens/accessLog/routes';
 import type { AccountParamList } from '../screens/account/routes';
 import type { AdminParamList } from '../screens/admin/routes';
@@ -17,8 +18,14 @@ import type { RequestFormParamList } from '../screens/requestForm/routes';
 
 export type HomeListName = 'monitor' | 'open' | 'visits' | 'records' | 'reports' | 'team';
 
-/** `previewRequestId` opens that request's preview over the `open` list. */
-type HomeParams = { list?: HomeListName; previewRequestId?: string };
+type HomeParams = {
+  list?: HomeListName;
+  /** Opens that request's preview over the `open` list. */
+  previewRequestId?: string;
+  /** A new value clears the Monitor's filters and selects `monitorScope`, which lists that request. */
+  createdRequestId?: string;
+  monitorScope?: MonitorScope;
+};
 
 export type RootParamList = { Home: HomeParams | undefined } & AccessLogParamList &
   AccountParamList &

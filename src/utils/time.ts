@@ -18,6 +18,7 @@ const LOCALE = 'en-US';
 const TIME_FORMAT = 'h:mm a';
 const RANGE_SEPARATOR = ' – ';
 const MINUTES_PER_HOUR = 60;
+const MS_PER_MINUTE = 60_000;
 const RELATIVE_DAY_KEYS: Partial<
   Record<number, 'time.yesterday' | 'time.today' | 'time.tomorrow'>
 > = {
@@ -38,6 +39,15 @@ export function toZonedDateTime(instant: Instant, timezone: string): DateTime<tr
     );
   }
   return dateTime;
+}
+
+/** Elapsed minutes, negative when `end` is before `start`. */
+export function getMinutesBetween(start: Instant, end: Instant): number {
+  return (new Date(end).getTime() - new Date(start).getTime()) / MS_PER_MINUTE;
+}
+
+export function isAfter(first: Instant, second: Instant): boolean {
+  return getMinutesBetween(second, first) > 0;
 }
 
 /** Calendar days from `now` to `instant`: 0 is today, 1 tomorrow, -1 yesterday. */

@@ -32,7 +32,7 @@ const ZERO_COUNTS: GroupCounts = {
 };
 
 /** Groups and pages the rows, ignoring scope, owner and search. A cursor is a row offset. */
-function buildMonitorPage(data: ManagerData, query: Record<string, unknown>): MonitorPage {
+export function buildMonitorPage(data: ManagerData, query: Record<string, unknown>): MonitorPage {
   const start = Number(query.cursor ?? 0);
   const end = start + data.pageSize;
   const page: MonitorPage = {

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { AccessCategory } from '../../api';
 import { ChipGroup, SearchField } from '../../components';
 import { spacing } from '../../theme';
-import { MAX_SEARCH_LENGTH } from '../admin/teamQueries';
 
 export interface LogFilters {
   searchText: string;
@@ -23,7 +22,6 @@ export function LogToolbar({ filters, onChange }: LogToolbarProps) {
         value={filters.searchText}
         onChange={(searchText) => onChange({ ...filters, searchText })}
         placeholder={t('search')}
-        maxLength={MAX_SEARCH_LENGTH}
       />
       <ChipGroup
         aria-label={t('categoryLabel')}

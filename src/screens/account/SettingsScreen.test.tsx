@@ -26,10 +26,15 @@ describe('SettingsScreen', () => {
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });
 
-  it('shows a provider their profile and time off, and no admin settings', async () => {
+  it('shows a provider their profile and time off', async () => {
     await renderScreen('Settings', undefined, { api: new InMemoryApi(createProviderAccount()) });
 
     expect(screen.getAllByRole('button', { name: /Provider profile|Time off/ })).toHaveLength(2);
+  });
+
+  it('shows no organisation settings to a case manager who is not an admin', async () => {
+    await renderScreen('Settings', undefined);
+
     expect(screen.queryByText('Skill list')).toBeNull();
   });
 

@@ -15,7 +15,7 @@ export function DeactivateButton({ member }: DeactivateButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
   const [loadPreview, { data: preview }] = api.endpoints.previewDeactivation.useLazyQuery();
   const [deactivateMember] = useDeactivateMemberMutation();
-  const opening = useSubmit(() => loadPreview({ userId }).unwrap(), {
+  const previewLoad = useSubmit(() => loadPreview({ userId }).unwrap(), {
     onSuccess: () => setIsOpen(true),
   });
   const deactivation = useSubmit(
@@ -29,9 +29,9 @@ export function DeactivateButton({ member }: DeactivateButtonProps) {
         label={t('deactivation.action')}
         variant="destructive"
         icon={UserX}
-        isLoading={opening.isSubmitting}
-        disabled={opening.isDisabled}
-        onPress={opening.submit}
+        isLoading={previewLoad.isSubmitting}
+        disabled={previewLoad.isDisabled}
+        onPress={previewLoad.submit}
       />
       {isOpen && preview && (
         <DeactivationSheet

@@ -15,6 +15,17 @@ async function sendInvites(emails) {
   await pressButton('Send invites');
 }
 
+async function sendPartlyInvalidList() {
+  const { api } = await renderInvitePeople();
+  api.on('POST /invites/bulk', () => ({
+    items: [
+      { email: 'sam@example.com', status: 'invited', inviteId: 'invite-1' },
+      { email: 'lee@example', status: 'invalid' },
+    ],
+  }));
+  await sendInvites('sam@example.com; lee@example');
+}
+
 describe('InvitePeopleScreen', () => {
   it('invites an admin as a case manager with the admin flag', async () => {
     const { api } = await renderInvitePeople();
@@ -27,18 +38,20 @@ describe('InvitePeopleScreen', () => {
   });
 
   it('returns only the invalid addresses to the form', async () => {
-    const { api } = await renderInvitePeople();
-    api.on('POST /invites/bulk', () => ({
-      items: [
-        { email: 'sam@example.com', status: 'invited', inviteId: 'invite-1' },
-        { email: 'lee@example', status: 'invalid' },
-      ],
-    }));
-    await sendInvites('sam@example.com; lee@example');
+    await sendPartlyInvalidList();
 
     await pressButton('Fix addresses');
 
     expect(await screen.findByLabelText('E-mail addresses')).toHaveDisplayValue('lee@example');
+  });
+
+  it('asks before leaving with addresses that are still to fix', async () => {
+    await sendPartlyInvalidList();
+    await pressButton('Fix addresses');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /^Discard/ })).toBeOnTheScreen();
   });
 
   it('marks a result whose invite is revoked', async () => {

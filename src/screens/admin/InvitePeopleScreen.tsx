@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type BulkInviteResult, getFieldError } from '../../api';
@@ -18,8 +18,8 @@ export function InvitePeopleScreen() {
     resolver: zodResolver(invitesSchema),
     defaultValues: { emails: '', role: 'provider' as const },
   });
-  const { isDirty, submitCount } = form.formState;
-  const { discardSheet } = useDiscardGuard(isDirty && results === null);
+  const emailsText = useWatch({ control: form.control, name: 'emails' });
+  const { discardSheet } = useDiscardGuard(emailsText.trim() !== '' && results === null);
   const submission = useFormSubmit(form, useSendInvites(), {
     onSuccess: setResults,
     onError: (error) => {
@@ -44,7 +44,7 @@ export function InvitePeopleScreen() {
       title={t('invitePeople.title')}
       submitLabel={t('invitePeople.submit')}
       submission={submission}
-      submitCount={submitCount}
+      submitCount={form.formState.submitCount}
     >
       <FormTextField
         {...VERBATIM_INPUT_PROPS}

@@ -12,23 +12,23 @@ type SkillVerificationProps = { member: TeamMemberDetail };
 export function SkillVerification({ member }: SkillVerificationProps) {
   const { t } = useTranslation('admin');
   const dispatch = useAppDispatch();
-  // Only the ticks that the admin changed, so that a refetch cannot undo them.
+  // Only the checkboxes that the admin changed, so that a refetch cannot undo them.
   const [choices, setChoices] = useState<ReadonlyMap<string, boolean>>(new Map());
   const isVerified = (skill: string): boolean => member.verifiedSkills.includes(skill);
-  const isTicked = (skill: string): boolean => choices.get(skill) ?? isVerified(skill);
-  const hasChanges = member.skills.some((skill) => isTicked(skill) !== isVerified(skill));
+  const isChecked = (skill: string): boolean => choices.get(skill) ?? isVerified(skill);
+  const hasChanges = member.skills.some((skill) => isChecked(skill) !== isVerified(skill));
   const { discardSheet } = useDiscardGuard(hasChanges);
   const [setVerifiedSkills] = useSetVerifiedSkillsMutation();
   const { submit, isSubmitting, isDisabled } = useSubmit(
     () =>
       setVerifiedSkills({
         userId: member.id,
-        verifiedSkillsInput: { verifiedSkills: member.skills.filter(isTicked) },
+        verifiedSkillsInput: { verifiedSkills: member.skills.filter(isChecked) },
       }).unwrap(),
     {
       successMessage: t('member.skillsSaved'),
       onSuccess: (savedMember) => {
-        // Without this, the old ticks would show until the refetch arrives.
+        // Without this, the old values would show until the refetch arrives.
         dispatch(
           api.util.updateQueryData('getTeamMember', { userId: member.id }, () => savedMember),
         );
@@ -54,7 +54,7 @@ export function SkillVerification({ member }: SkillVerificationProps) {
             key={skill}
             title={skill}
             subtitle={t(isVerified(skill) ? 'member.verified' : 'member.notVerified')}
-            value={isTicked(skill)}
+            value={isChecked(skill)}
             disabled={isDisabled || isSubmitting}
             onChange={(value) => setChoices(new Map(choices).set(skill, value))}
           />

@@ -17,7 +17,7 @@ function renderMember(member, deactivationPreview = createDeactivationPreview())
 }
 
 describe('TeamMemberScreen', () => {
-  it('saves exactly the ticked skills', async () => {
+  it('saves exactly the checked skills', async () => {
     const { api } = await renderMember(createTeamMember());
     fireEvent.press(await screen.findByRole('checkbox', { name: /IV therapy/ }));
     fireEvent.press(screen.getByRole('checkbox', { name: /Wound care/ }));
@@ -28,7 +28,7 @@ describe('TeamMemberScreen', () => {
     expect(api.adminData.members[0].verifiedSkills).toEqual(['IV therapy']);
   });
 
-  it('keeps the ticks after a refused save', async () => {
+  it('keeps the checked skills after a refused save', async () => {
     const { api } = await renderMember(createTeamMember());
     api.refuse('PUT /team/:id/verified-skills', 503, {
       code: 'unavailable',

@@ -6,7 +6,6 @@ import { Button, SearchField } from '../../components';
 import { useIsOnline } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import { spacing } from '../../theme';
-import { MAX_SEARCH_LENGTH } from './teamQueries';
 
 type TeamToolbarProps = {
   searchText: string;
@@ -24,7 +23,6 @@ export function TeamToolbar({ searchText, onSearch, placeholder }: TeamToolbarPr
         value={searchText}
         onChange={onSearch}
         placeholder={placeholder}
-        maxLength={MAX_SEARCH_LENGTH}
         style={styles.search}
       />
       <Button

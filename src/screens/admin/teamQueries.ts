@@ -3,9 +3,6 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { api, type InviteOutput, type Page, type TeamMember, type TeamSection } from '../../api';
 import { type PagedQueryState, type QueryState, useCachedQuery, usePagedQuery } from '../../hooks';
 
-/** The server refuses a longer `q`. */
-export const MAX_SEARCH_LENGTH = 120;
-
 export type TeamGroupName = TeamSection | 'invited';
 export type TeamEntry = TeamMember | InviteOutput;
 
@@ -72,5 +69,13 @@ export function useTeamGroup(name: TeamGroupName, q: string): PagedQueryState<Pa
   const isInvited = name === 'invited';
   const members = usePagedQuery(listTeam, isInvited ? skipToken : { q, section: name }, options);
   const invites = usePagedQuery(listInvites, isInvited ? { q } : skipToken, options);
-  return isInvited ? invites : members;
+  const pages = isInvited ? invites : members;
+  const overview = useTeamOverview('', false);
+  const storedGroup = overview.data?.groups.find((group) => group.name === name);
+  if (pages.data !== undefined || q !== '' || storedGroup === undefined) {
+    return pages;
+  }
+  // The overview holds the first page, which lets a group open offline before its first visit.
+  const data = { items: storedGroup.entries };
+  return { ...pages, data, isLoading: false, updatedAt: overview.updatedAt };
 }

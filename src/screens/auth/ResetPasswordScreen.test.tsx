@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { TEST_PASSWORD } from '../../../dev/InMemoryApi/fixtures/accounts';
 import { fillFields, pressButton } from '../../../dev/jest/interactions';
 import { renderScreen } from '../../../dev/jest/render';
+import { navigationRef } from '../../navigation';
 
 describe('ResetPasswordScreen', () => {
   it('signs in with a pasted code and a new password', async () => {
@@ -31,5 +32,19 @@ describe('ResetPasswordScreen', () => {
     await pressButton('Ask for a new link');
 
     expect(await screen.findByRole('button', { name: 'Send reset link' })).toBeOnTheScreen();
+  });
+
+  it('keeps the typed password when the e-mailed link opens', async () => {
+    const { api } = await renderScreen('ResetPassword', undefined, { isSignedIn: false });
+    await fillFields({ 'Reset code': 'c', 'New password': TEST_PASSWORD });
+    act(() => navigationRef.navigate('ResetPassword', { resetToken: 'c7' }));
+
+    await pressButton('Save and sign in');
+
+    await screen.findByRole('heading', { name: 'Monitor' });
+    expect(api.getRequests('POST /auth/reset-password')[0].body).toEqual({
+      resetToken: 'c7',
+      newPassword: TEST_PASSWORD,
+    });
   });
 });

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -30,9 +31,10 @@ export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPas
   const { resetToken = '', sentTo } = route.params ?? {};
   const form = useForm({
     resolver: zodResolver(resetPasswordSchema),
-    // `values` takes the token of a link that opens while this screen is showing.
-    values: { resetToken, newPassword: '' },
+    defaultValues: { resetToken, newPassword: '' },
   });
+  // A link that opens while this screen is showing replaces the code and keeps the password.
+  useEffect(() => form.resetField('resetToken', { defaultValue: resetToken }), [form, resetToken]);
   const [resetPassword] = useResetPasswordMutation();
   const submission = useFormSubmit(
     form,

@@ -2,7 +2,7 @@ import { i18next } from '../../localization';
 import type { AreaRoutes } from '../../navigation/types';
 import { RequestDetailScreen } from './detail/RequestDetailScreen';
 import { Monitor } from './monitor/Monitor';
-import { usePrefetchMonitor } from './monitor/useMonitor';
+import { usePrefetchMonitor } from './monitor/usePrefetchMonitor';
 
 export type ManagerParamList = {
   RequestDetail: { requestId: string };

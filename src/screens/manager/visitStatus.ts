@@ -6,12 +6,12 @@ import {
   formatDuration,
   formatTime,
   formatTimestamp,
-  joinDetails,
+  getMinutesBetween,
   type Instant,
+  isAfter,
+  joinDetails,
   type TimeContext,
 } from '../../utils';
-
-const MS_PER_MINUTE = 60_000;
 
 /** The fields that a Monitor row and a request's detail have in common. */
 type VisitProgress = Omit<MonitorRow, 'group' | 'patientInitials' | 'ownerName'>;
@@ -26,13 +26,8 @@ export function getBadgeStatus(visit: VisitProgress): BadgeStatus {
   return visit.timeliness ?? (visit.missedReasonCode ? 'missed' : visit.status);
 }
 
-export function isAfter(first: Instant, second: Instant): boolean {
-  return new Date(first) > new Date(second);
-}
-
 function formatInterval(start: Instant, end: Instant): string {
-  const minutes = (new Date(end).getTime() - new Date(start).getTime()) / MS_PER_MINUTE;
-  return formatDuration(Math.max(1, minutes));
+  return formatDuration(Math.max(1, getMinutesBetween(start, end)));
 }
 
 export function formatExpectedArrival(
@@ -132,7 +127,7 @@ function getEtaTone(visit: VisitProgress, context: TimeContext): Tone | undefine
   return estimate && isAfter(estimate, visit.windowEnd) ? 'warning' : undefined;
 }
 
-/** Puts the server's status, timeliness and timestamps into words. It judges nothing itself. */
+/** Formats the server's status, timeliness and timestamps; it never computes timeliness. */
 export function getEtaStatus(visit: VisitProgress, context: TimeContext): EtaStatus {
   return { text: formatEtaText(visit, context), tone: getEtaTone(visit, context) };
 }

@@ -8,8 +8,7 @@ import { useSubmit, useTimeContext } from '../../hooks';
 import { useAppDispatch } from '../../store';
 import { spacing } from '../../theme';
 import { toZonedDateTime } from '../../utils';
-
-const PERIODS: ReportDays[] = [7, 30, 90];
+import { PERIODS } from './periods';
 
 type ReportToolbarProps = { days: ReportDays; onChangeDays: (days: ReportDays) => void };
 

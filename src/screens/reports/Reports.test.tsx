@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { InMemoryApi } from '../../../dev/InMemoryApi';
 import { createDailyCounts, createReport } from '../../../dev/InMemoryApi/fixtures/reports';
-import { renderScreen, setOnline } from '../../../dev/jest/render';
+import { pressRadio } from '../../../dev/jest/interactions';
+import { relaunchOffline, renderApp, renderScreen, setOnline } from '../../../dev/jest/render';
 import type { Report } from '../../api';
 
 const COUNTS = { onTimeCount: 3, lateCount: 1 };
@@ -93,5 +94,16 @@ describe('Reports', () => {
     await setOnline(app, false);
 
     expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
+  });
+
+  it('opens every period after a cold start with no network', async () => {
+    const api = new InMemoryApi();
+    api.on('GET /reports', ({ query }) => createReport({ onTimeRate: Number(query.days) / 100 }));
+    await relaunchOffline(await renderApp({ api }));
+    fireEvent.press(await screen.findByRole('tab', { name: 'Reports' }));
+
+    await pressRadio('90 days');
+
+    expect(await screen.findByText('90%')).toBeOnTheScreen();
   });
 });

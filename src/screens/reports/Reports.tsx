@@ -2,23 +2,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ReportDays } from '../../api';
+import { api, type ReportDays } from '../../api';
 import { ScrollContent, Skeleton, StatTile, StatTileRow } from '../../components';
+import { useCachedQuery } from '../../hooks';
 import { radii, spacing } from '../../theme';
 import { QueryView } from '../common';
 import { FigureDefinitions } from './FigureDefinitions';
 import { formatAcceptTime, formatRate } from './figures';
 import { OnTimeCard } from './OnTimeCard';
+import { DEFAULT_PERIOD } from './periods';
 import { ProviderRates } from './ProviderRates';
 import { ReportToolbar } from './ReportToolbar';
-import { DEFAULT_REPORT_DAYS, useReport } from './useReport';
 
 const SKELETON_HEIGHTS = [260, 66, 110];
 
 export function Reports() {
   const { t } = useTranslation('reports');
-  const [days, setDays] = useState<ReportDays>(DEFAULT_REPORT_DAYS);
-  const query = useReport(days);
+  const [days, setDays] = useState<ReportDays>(DEFAULT_PERIOD);
+  const query = useCachedQuery(api.endpoints.getReport, { days });
 
   const skeleton = (
     <View role="progressbar" aria-label={t('loading')} style={styles.skeleton}>

@@ -1,7 +1,7 @@
 import { i18next } from '../../localization';
 import type { AreaRoutes } from '../../navigation/types';
 import { Reports } from './Reports';
-import { usePrefetchReport } from './useReport';
+import { usePrefetchReports } from './usePrefetchReports';
 
 export type ReportsParamList = object;
 
@@ -14,7 +14,7 @@ export const reportsRoutes: AreaRoutes<ReportsParamList> = {
       component: Reports,
       getLabel: () => i18next.t('reports:title'),
       getTitle: () => i18next.t('reports:title'),
-      usePrefetch: usePrefetchReport,
+      usePrefetch: usePrefetchReports,
     },
   ],
 };

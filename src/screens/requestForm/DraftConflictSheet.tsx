@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { api } from '../../api';
+import { api, type VisitDetail } from '../../api';
 import { Button, Sheet, SummaryRow } from '../../components';
 import { useCachedQuery, useIsOnline, useTimeContext } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
@@ -12,7 +12,7 @@ import type { RequestForm } from './useRequestForm';
 type DraftConflictSheetProps = DraftConflict & {
   form: RequestForm;
   onClose: () => void;
-  onSaved: () => void;
+  onSaved: (request: VisitDetail) => void;
   onCreateSeparately: () => void;
 };
 

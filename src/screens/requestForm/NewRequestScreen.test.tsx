@@ -32,6 +32,16 @@ describe('New Request', () => {
     });
   });
 
+  it('returns to the Monitor in the scope that lists the new request', async () => {
+    const api = createApiWithRequest();
+    api.on('POST /requests', () => createRequestDetail({ windowStart: '2027-01-12T15:00:00Z' }));
+    await renderFilledForm(api);
+
+    await pressButton('Create request');
+
+    expect(await screen.findByRole('radio', { name: 'Week', checked: true })).toBeOnTheScreen();
+  });
+
   it('sends a typed visit length', async () => {
     const { api } = await renderFilledForm();
     fireEvent.press(screen.getByRole('radio', { name: 'Other' }));

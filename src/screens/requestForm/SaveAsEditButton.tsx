@@ -8,7 +8,7 @@ import { useSaveEdit } from './useSaveEdit';
 type SaveAsEditButtonProps = {
   form: RequestForm;
   request: VisitDetail;
-  onSaved: () => void;
+  onSaved: (request: VisitDetail) => void;
   onFailed: () => void;
 };
 

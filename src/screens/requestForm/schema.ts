@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import type { ProviderType, RequestInput, SeriesInput, Urgency, VisitWindow } from '../../api';
 import { i18next } from '../../localization';
-import { parsePhone } from '../../utils';
+import { getMinutesBetween, parsePhone } from '../../utils';
 import type { AddressValue } from '../common';
-import { getMinutesBetween, MAX_WINDOW_MINUTES, MIN_LEAD_MINUTES } from './visitWindow';
+import { MAX_WINDOW_MINUTES, MIN_LEAD_MINUTES } from './visitWindow';
 
 export const MAX_NOTES_LENGTH = 1000;
 const MAX_NAME_LENGTH = 120;

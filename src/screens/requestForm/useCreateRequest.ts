@@ -1,16 +1,30 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode, useCreateRequestMutation, useCreateSeriesMutation } from '../../api';
+import {
+  hasErrorCode,
+  useCreateRequestMutation,
+  useCreateSeriesMutation,
+  type VisitDetail,
+} from '../../api';
 import { useFormSubmit, useTimeContext } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import { formatDateTime, joinDetails } from '../../utils';
+import { getNarrowestScope } from '../manager/monitor/scopes';
 import type { RequestFormOutput } from './schema';
 import type { RequestDraft } from './useRequestDraft';
 
 /** An earlier submission of this draft, with other values, reached the server. */
 export interface DraftConflict {
   requestId: string;
+  message: string;
+}
+
+type SavedVisit = Pick<VisitDetail, 'id' | 'windowStart'>;
+
+interface Creation {
+  firstVisit: SavedVisit | undefined;
+  /** The confirmation to show. */
   message: string;
 }
 
@@ -22,27 +36,34 @@ export function useCreateRequest(draft: RequestDraft) {
   const [createSeries] = useCreateSeriesMutation();
   const [conflict, setConflict] = useState<DraftConflict | null>(null);
 
-  /** Resolves with the confirmation to show. */
-  async function sendRequest({ request, recurrence }: RequestFormOutput): Promise<string> {
+  async function sendRequest({ request, recurrence }: RequestFormOutput): Promise<Creation> {
     const requestInput = { ...request, draftId: draft.prepareSubmission() };
     if (recurrence !== null) {
       const seriesInput = { ...requestInput, ...recurrence };
       const { items } = await createSeries({ seriesInput }).unwrap();
-      return t('new.seriesCreated', { count: items.length });
+      return { firstVisit: items[0], message: t('new.seriesCreated', { count: items.length }) };
     }
-    const { number, windowStart } = await createRequest({ requestInput }).unwrap();
-    return joinDetails(t('new.created', { number }), formatDateTime(windowStart, timeContext));
+    const visit = await createRequest({ requestInput }).unwrap();
+    const message = joinDetails(
+      t('new.created', { number: visit.number }),
+      formatDateTime(visit.windowStart, timeContext),
+    );
+    return { firstVisit: visit, message };
   }
 
-  function closeForm(): void {
+  function closeForm(visit: SavedVisit | undefined): void {
     setConflict(null);
     draft.clearDraft();
-    navigation.popTo('Home', { list: 'monitor' });
+    navigation.popTo('Home', {
+      list: 'monitor',
+      createdRequestId: visit?.id,
+      monitorScope: visit && getNarrowestScope(visit.windowStart, timeContext),
+    });
   }
 
   const submission = useFormSubmit(draft.form, sendRequest, {
-    successMessage: (message) => message,
-    onSuccess: closeForm,
+    successMessage: ({ message }) => message,
+    onSuccess: ({ firstVisit }) => closeForm(firstVisit),
     onError: (error) => {
       if (!hasErrorCode(error, 'draft_already_submitted') || !error.requestId) {
         return false;

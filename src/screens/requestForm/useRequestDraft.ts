@@ -32,7 +32,7 @@ export function useRequestDraft(draftKey: string, initialValues: RequestFormValu
     let storedJson = JSON.stringify(form.getValues());
     return form.subscribe({
       formState: { values: true },
-      // The callback also runs when no value has changed, which must not revive a cleared draft.
+      // The callback also runs when no value has changed, which must not restore a cleared draft.
       callback: ({ values }) => {
         const json = JSON.stringify(values);
         if (json !== storedJson) {

@@ -5,7 +5,7 @@ import { useFormSubmit } from '../../hooks';
 import type { RequestForm } from './useRequestForm';
 
 interface SaveEditOptions {
-  onSuccess: () => void;
+  onSuccess: (request: VisitDetail) => void;
   onError: (error: ApiError) => boolean;
 }
 

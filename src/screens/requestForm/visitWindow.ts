@@ -1,9 +1,8 @@
 import type { DateTime } from 'luxon';
 
 import type { VisitWindow } from '../../api';
-import { type Instant, type TimeContext, toZonedDateTime } from '../../utils';
+import { getMinutesBetween, type TimeContext, toZonedDateTime } from '../../utils';
 
-const MS_PER_MINUTE = 60_000;
 export const MIN_LEAD_MINUTES = 15;
 export const MAX_WINDOW_MINUTES = 12 * 60;
 const DEFAULT_WINDOW_MINUTES = 120;
@@ -11,10 +10,6 @@ const DEFAULT_WINDOW_MINUTES = 120;
 const DEFAULT_LEAD_HOURS = 2;
 const FIRST_DEFAULT_HOUR = 9;
 const LAST_DEFAULT_HOUR = 16;
-
-export function getMinutesBetween(start: Instant, end: Instant): number {
-  return (new Date(end).getTime() - new Date(start).getTime()) / MS_PER_MINUTE;
-}
 
 function getLengthMinutes({ windowStart, windowEnd }: VisitWindow): number {
   return getMinutesBetween(windowStart, windowEnd);

@@ -20,7 +20,7 @@ export type ActionName = (typeof ACTION_NAMES)[number];
 
 const MAX_FOOTER_ACTION_COUNT = 2;
 
-/** The actions that earn a place in the footer, most important last. */
+/** The actions that the footer can show, most important last. */
 const FOOTER_ACTION_NAMES: Record<Status, ActionName[]> = {
   open: ['cancel', 'edit', 'reopen', 'takeOver'],
   accepted: ['callPatient', 'callProvider', 'takeOver'],

@@ -15,8 +15,7 @@ import { useReopenRequestMutation, type VisitDetail } from '../../../api';
 import { openLink, type SheetAction } from '../../../components';
 import { useIsOnline, useNow, useSession, useSubmit } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation';
-import { buildPhoneUrl } from '../../../utils';
-import { isAfter } from '../visitStatus';
+import { buildPhoneUrl, isAfter } from '../../../utils';
 import { type ActionName, getActionLayout } from './actionLayout';
 
 export type SheetName =

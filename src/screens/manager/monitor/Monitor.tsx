@@ -1,8 +1,10 @@
+import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import type { MonitorScope } from '../../../api';
 import { FloatingActionButton } from '../../../components';
 import { useIsOnline } from '../../../hooks';
-import { useAppNavigation } from '../../../navigation';
+import { type ScreenProps, useAppNavigation } from '../../../navigation';
 import { QueryView } from '../../common';
 import { FirstRequestPrompt } from './FirstRequestPrompt';
 import { MonitorList } from './MonitorList';
@@ -10,10 +12,22 @@ import { MonitorToolbar } from './MonitorToolbar';
 import { useMonitor } from './useMonitor';
 
 export function Monitor() {
+  const { params } = useRoute<ScreenProps<'Home'>['route']>();
+  return (
+    <FilteredMonitor
+      key={params?.createdRequestId}
+      initialScope={params?.monitorScope ?? 'today'}
+    />
+  );
+}
+
+type FilteredMonitorProps = { initialScope: MonitorScope };
+
+function FilteredMonitor({ initialScope }: FilteredMonitorProps) {
   const { t } = useTranslation('manager');
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const monitor = useMonitor();
+  const monitor = useMonitor(initialScope);
   const { filters, updateFilters, overview } = monitor;
   const isFirstUse =
     overview.data?.hasAnyRequest === false &&

@@ -1,27 +1,13 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Search from 'lucide-react-native/icons/search';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { MonitorOwner, MonitorScope } from '../../../api';
-import {
-  Button,
-  CheckRow,
-  Chip,
-  ChipGroup,
-  IconButton,
-  ListGroup,
-  SearchField,
-  Sheet,
-} from '../../../components';
+import { Button, ChipGroup, IconButton, SearchField } from '../../../components';
 import { useSession } from '../../../hooks';
 import { spacing } from '../../../theme';
+import { OwnerPicker } from './OwnerPicker';
+import { SCOPES } from './scopes';
 import type { MonitorFilters } from './useMonitor';
-
-const SCOPES: MonitorScope[] = ['today', 'week', 'all'];
-const OWNERS: MonitorOwner[] = ['mine', 'everyone'];
-const MAX_SEARCH_LENGTH = 120;
 
 type MonitorToolbarProps = {
   filters: MonitorFilters;
@@ -39,7 +25,6 @@ export function MonitorToolbar({ filters, onChange }: MonitorToolbarProps) {
           value={filters.searchText}
           onChange={(searchText) => onChange({ searchText })}
           placeholder={t('monitor.searchPlaceholder')}
-          maxLength={MAX_SEARCH_LENGTH}
           autoFocus
           style={styles.searchField}
         />
@@ -70,45 +55,6 @@ export function MonitorToolbar({ filters, onChange }: MonitorToolbarProps) {
         />
       </View>
     </View>
-  );
-}
-
-type OwnerPickerProps = { value: MonitorOwner; onChange: (owner: MonitorOwner) => void };
-
-function OwnerPicker({ value, onChange }: OwnerPickerProps) {
-  const { t } = useTranslation(['manager', 'common']);
-  const [isOpen, setIsOpen] = useState(false);
-  const title = t('monitor.ownerLabel');
-  const label = t(`monitor.owners.${value}`);
-
-  function selectOwner(owner: MonitorOwner): void {
-    setIsOpen(false);
-    onChange(owner);
-  }
-
-  return (
-    <>
-      <Chip
-        label={label}
-        aria-label={t('common:fields.labelWithValue', { label: title, value: label })}
-        trailingIcon={ChevronDown}
-        onPress={() => setIsOpen(true)}
-      />
-      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title}>
-        <ListGroup>
-          {OWNERS.map((owner) => (
-            <CheckRow
-              key={owner}
-              role="radio"
-              title={t(`monitor.owners.${owner}`)}
-              subtitle={t(`monitor.ownerHints.${owner}`)}
-              value={owner === value}
-              onChange={() => selectOwner(owner)}
-            />
-          ))}
-        </ListGroup>
-      </Sheet>
-    </>
   );
 }
 

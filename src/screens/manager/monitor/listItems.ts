@@ -25,7 +25,7 @@ function buildRowItems({ items }: MonitorPage, group: MonitorGroup): ListItem[] 
   return items.filter((row) => row.group === group).map((row) => ({ type: 'row', row }));
 }
 
-/** Every group that has rows, each cut short so that the ones below it stay within reach. */
+/** Every group that has rows, each truncated so that a long group cannot hide the later ones. */
 export function buildOverviewItems(page: MonitorPage): ListItem[] {
   const groups = GROUP_ORDER.filter((group) => page.groupCounts[group] > 0);
   return groups.flatMap((group) => {

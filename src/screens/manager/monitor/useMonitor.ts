@@ -37,16 +37,11 @@ export interface MonitorState {
   groupPages: PagedQueryState<MonitorPage>;
 }
 
-const DEFAULT_QUERY_ARG = { scope: 'today', owner: 'mine' } as const;
-
-export function usePrefetchMonitor(): void {
-  useCachedQuery(api.endpoints.listRequests, DEFAULT_QUERY_ARG);
-}
-
-export function useMonitor(): MonitorState {
+export function useMonitor(initialScope: MonitorScope): MonitorState {
   const { user } = useSession();
   const [selection, setSelection] = useState<MonitorFilters>({
-    ...DEFAULT_QUERY_ARG,
+    scope: initialScope,
+    owner: 'mine',
     group: null,
     searchText: null,
   });

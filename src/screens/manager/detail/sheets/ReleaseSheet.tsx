@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useReleaseProviderMutation } from '../../../../api';
 import { ReasonSheet } from '../../../../components';
 import { useNow, useSubmit } from '../../../../hooks';
-import { isAfter } from '../../visitStatus';
+import { isAfter } from '../../../../utils';
 import type { RequestSheetProps } from './types';
 
 export function ReleaseSheet({ request, onClose }: RequestSheetProps) {
