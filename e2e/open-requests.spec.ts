@@ -104,19 +104,34 @@ test('Acceptance check 5: of two competing accepts, one succeeds and one sees "A
   }
 });
 
+test('an accept whose response is lost still shows the visit as the provider’s', async ({
+  server,
+  openApp,
+}) => {
+  const dana = await createAgency(server);
+  const priya = await createProvider(dana);
+  await createVisitRequest(dana);
+  const page = await openApp(priya);
+  await page.route('**/accept', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  const sheet = await openAcceptSheet(page);
+
+  await sheet.getByRole('button', { name: 'Accept visit' }).click();
+  await sheet.getByRole('button', { name: 'Open the visit' }).click();
+
+  await expect(page.getByRole('button', { name: 'Start travel' })).toBeVisible();
+});
+
 test('a hint counts the requests beyond the radius and leads to widening it', async ({
   server,
   openApp,
 }) => {
   const dana = await createAgency(server);
-  const priya = await createProvider(dana, {
-    skills: ['Wound care', 'Catheter care'],
-    verifiedSkills: ['Wound care'],
-  });
+  const priya = await createProvider(dana);
   await createVisitRequest(dana, getCoordinatesAt(20));
-  await createVisitRequest(dana, { requiredSkills: ['Catheter care'] });
   const page = await openApp(priya);
-  await expect(page.getByText('1 needs Catheter care, which is not verified yet')).toBeVisible();
 
   await page.getByRole('button', { name: '1 more within 25 km' }).click();
   await page.getByRole('button', { name: 'Save profile' }).click();

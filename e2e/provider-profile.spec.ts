@@ -51,6 +51,17 @@ test('a slot that ends at midnight saves and matches a visit at 23:00', async ({
   await expect(getOpenRequests(page)).toHaveText([/11:00 – 11:30 PM/]);
 });
 
+test('the hint about hours opens the profile at the availability', async ({ server, openApp }) => {
+  const dana = await createAgency(server);
+  const priya = await createProvider(dana, { availability: [] });
+  await createVisitRequest(dana);
+  const page = await openApp(priya);
+
+  await page.getByRole('button', { name: '1 is outside your hours' }).click();
+
+  await expect(page.getByRole('button', { name: 'Sunday: Off' })).toBeInViewport();
+});
+
 test('time off hides its requests and lists the visit that collides with it', async ({
   server,
   openApp,
