@@ -1,12 +1,10 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { AccessLogItem } from '../../api';
-import { useContentPadding } from '../../components';
 import { type PagedQueryState, useTimeContext } from '../../hooks';
-import { colors, spacing } from '../../theme';
 import { formatRelativeDay, formatTime } from '../../utils';
+import { QueryList } from '../common';
 import { EntryRow } from './EntryRow';
 
 type EntryListProps = {
@@ -18,7 +16,6 @@ type EntryListProps = {
 
 export function EntryList({ entries, query, emptyState, onSelect }: EntryListProps) {
   const timeContext = useTimeContext();
-  const padding = useContentPadding();
 
   function formatDayAt(index: number): string | undefined {
     const entry = entries[index];
@@ -39,28 +36,13 @@ export function EntryList({ entries, query, emptyState, onSelect }: EntryListPro
   }
 
   return (
-    <FlashList
+    <QueryList
+      query={query}
       data={entries}
       renderItem={renderItem}
       keyExtractor={({ id }) => String(id)}
-      // Holding the position would put new entries above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={emptyState}
-      ListFooterComponent={
-        query.isLoadingMore ? (
-          <ActivityIndicator color={colors.primary} style={styles.spinner} />
-        ) : null
-      }
-      onEndReached={query.loadMore}
-      onRefresh={query.refresh}
-      refreshing={query.isRefreshing}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{ ...padding, paddingTop: 0 }}
+      contentContainerStyle={{ paddingTop: 0 }}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: { padding: spacing.lg },
-});

@@ -1,21 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import {
-  EmptyState,
-  ListGroupItem,
-  Screen,
-  ScreenHeader,
-  SkeletonList,
-  useContentPadding,
-} from '../../components';
+import { EmptyState, ListGroupItem, Screen, ScreenHeader, SkeletonList } from '../../components';
 import { useDebouncedValue } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
-import { colors, spacing } from '../../theme';
-import { QueryView } from '../common';
+import { QueryList, QueryView } from '../common';
 import { NoSearchResults } from './NoSearchResults';
 import { useTeamGroup } from './teamQueries';
 import { TeamRow } from './TeamRow';
@@ -28,7 +18,6 @@ export function TeamGroupScreen({ navigation, route }: ScreenProps<'TeamGroup'>)
   const [searchText, setSearchText] = useState(route.params.searchText);
   const q = useDebouncedValue(searchText.trim());
   const query = useTeamGroup(group, q);
-  const padding = useContentPadding();
   const { selectInvite, inviteSheets } = useInviteActions();
 
   return (
@@ -47,7 +36,8 @@ export function TeamGroupScreen({ navigation, route }: ScreenProps<'TeamGroup'>)
         }
       >
         {({ items }) => (
-          <FlashList
+          <QueryList
+            query={query}
             data={items}
             keyExtractor={({ id }) => id}
             renderItem={({ item, index }) => (
@@ -62,17 +52,6 @@ export function TeamGroupScreen({ navigation, route }: ScreenProps<'TeamGroup'>)
                 <NoSearchResults searchText={q} />
               )
             }
-            ListFooterComponent={
-              query.isLoadingMore ? (
-                <ActivityIndicator color={colors.primary} style={styles.spinner} />
-              ) : null
-            }
-            onEndReached={query.loadMore}
-            onRefresh={query.refresh}
-            refreshing={query.isRefreshing}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            contentContainerStyle={padding}
           />
         )}
       </QueryView>
@@ -80,7 +59,3 @@ export function TeamGroupScreen({ navigation, route }: ScreenProps<'TeamGroup'>)
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: { padding: spacing.lg },
-});

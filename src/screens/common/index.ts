@@ -5,5 +5,6 @@ export { DateTimeField } from './DateTimeField';
 export { InlineQueryView } from './InlineQueryView';
 export { MarkMissedSheet } from './MarkMissedSheet';
 export { PROVIDER_TYPES, WEEKDAYS } from './options';
+export { QueryList } from './QueryList';
 export { QueryView } from './QueryView';
 export { SubmitScreen } from './SubmitScreen';

@@ -1,21 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { OpenRequest, SeriesAcceptance } from '../../../api';
-import {
-  Button,
-  EmptyState,
-  SectionHeading,
-  SkeletonList,
-  useContentPadding,
-} from '../../../components';
+import { Button, EmptyState, SectionHeading, SkeletonList } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
 import { spacing } from '../../../theme';
 import { formatDistance } from '../../../utils';
-import { QueryView } from '../../common';
+import { QueryList, QueryView } from '../../common';
 import { useOpenRequests, useProviderProfile } from '../queries';
 import { AcceptSheet } from './AcceptSheet';
 import { MatchHintList } from './MatchHintList';
@@ -26,7 +19,6 @@ import { useLinkedRequest } from './useLinkedRequest';
 export function OpenRequestList() {
   const { t } = useTranslation('provider');
   const navigation = useAppNavigation();
-  const padding = useContentPadding();
   const query = useOpenRequests();
   const { data: profile } = useProviderProfile();
   const [selectedRequest, setSelectedRequest] = useState<OpenRequest | null>(null);
@@ -53,7 +45,8 @@ export function OpenRequestList() {
     <>
       <QueryView query={query} skeleton={<SkeletonList hasAvatar={false} />}>
         {({ items, totalCount }) => (
-          <FlashList
+          <QueryList
+            query={query}
             data={items}
             keyExtractor={(request) => request.id}
             renderItem={renderItem}
@@ -69,15 +62,7 @@ export function OpenRequestList() {
               ) : null
             }
             ListEmptyComponent={emptyState}
-            ListFooterComponent={
-              query.hasMore ? <SkeletonList count={1} hasAvatar={false} /> : <MatchHintList />
-            }
-            // An urgent request is inserted at the top, where it must be seen.
-            maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={query.loadMore}
-            refreshing={query.isRefreshing}
-            onRefresh={query.refresh}
-            contentContainerStyle={padding}
+            ListFooterComponent={query.hasMore ? null : <MatchHintList />}
           />
         )}
       </QueryView>

@@ -1,14 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, EmptyState, SectionHeading, useContentPadding } from '../../../components';
+import { Button, EmptyState, SectionHeading } from '../../../components';
 import { useTimeContext } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation';
 import { spacing } from '../../../theme';
-import { QueryView } from '../../common';
+import { QueryList, QueryView } from '../../common';
 import { useAssignedVisits } from '../queries';
 import { VisitCard } from './VisitCard';
 import { buildVisitListItems, type VisitListItem } from './visitSchedule';
@@ -18,7 +17,6 @@ export function VisitList() {
   const { t } = useTranslation('provider');
   const navigation = useAppNavigation();
   const timeContext = useTimeContext();
-  const padding = useContentPadding();
   const query = useAssignedVisits();
   const [sheet, setSheet] = useState<VisitSheetState | null>(null);
 
@@ -49,17 +47,13 @@ export function VisitList() {
     <>
       <QueryView query={query}>
         {({ items }) => (
-          <FlashList
+          <QueryList
+            query={query}
             data={buildVisitListItems(items, timeContext)}
             keyExtractor={(item) => item.key}
             getItemType={(item) => item.type}
             renderItem={renderItem}
             ListEmptyComponent={emptyState}
-            // A started visit moves to the top, where it must be seen.
-            maintainVisibleContentPosition={{ disabled: true }}
-            refreshing={query.isRefreshing}
-            onRefresh={query.refresh}
-            contentContainerStyle={padding}
           />
         )}
       </QueryView>

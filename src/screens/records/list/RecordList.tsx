@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipGroup, SectionHeading, SkeletonList, useContentPadding } from '../../../components';
+import { ChipGroup, SectionHeading } from '../../../components';
 import { spacing } from '../../../theme';
-import { QueryView } from '../../common';
+import { QueryList, QueryView } from '../../common';
 import { type RecordFilter, useRecordCounts } from '../queries';
 import { EmptyRecordList } from './EmptyRecordList';
 import { RecordCard } from './RecordCard';
@@ -25,7 +24,6 @@ function renderRow({ item }: { item: RecordRow }) {
 /** The case manager's Records list and the provider's Records Inbox. */
 export function RecordList() {
   const { t } = useTranslation(['records', 'common']);
-  const padding = useContentPadding();
   const [filter, setFilter] = useState<RecordFilter>('all');
   const query = useFilteredRecords(filter);
   const counts = useRecordCounts();
@@ -48,8 +46,9 @@ export function RecordList() {
   return (
     <QueryView query={query} toolbar={!hasNoRecords && toolbar}>
       {({ items }) => (
-        <FlashList
+        <QueryList
           key={filter}
+          query={query}
           data={buildRecordRows(items, counts)}
           keyExtractor={(row) => row.key}
           getItemType={(row) => row.type}
@@ -57,13 +56,7 @@ export function RecordList() {
           ListEmptyComponent={
             <EmptyRecordList filter={filter} onShowAll={() => setFilter('all')} />
           }
-          ListFooterComponent={query.isLoadingMore ? <SkeletonList count={1} /> : null}
-          // A new record request is inserted near the top, where it must be seen.
-          maintainVisibleContentPosition={{ disabled: true }}
-          onEndReached={query.loadMore}
-          refreshing={query.isRefreshing}
-          onRefresh={query.refresh}
-          contentContainerStyle={{ ...padding, paddingTop: spacing.xs }}
+          contentContainerStyle={{ paddingTop: spacing.xs }}
         />
       )}
     </QueryView>
