@@ -1,4 +1,4 @@
-import NativeGeolocation from '@react-native-community/geolocation';
+import NativeGeolocation, { type GeolocationError } from '@react-native-community/geolocation';
 
 import { trackPermissionRequest } from '../permissionPrompts';
 import type { Geolocation, Position } from '../types';
@@ -6,17 +6,24 @@ import type { Geolocation, Position } from '../types';
 const POSITION_TIMEOUT_MS = 8_000;
 const MAX_POSITION_AGE_MS = 30_000;
 
-function requestPosition(): Promise<Position | null> {
+function requestPosition(enableHighAccuracy: boolean): Promise<Position | GeolocationError> {
   return new Promise((resolve) => {
-    // On Android the native timeout starts only after the permission prompt is answered.
-    setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
     NativeGeolocation.getCurrentPosition(
       ({ coords }) =>
         resolve({ lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy }),
-      () => resolve(null),
-      { enableHighAccuracy: true, timeout: POSITION_TIMEOUT_MS, maximumAge: MAX_POSITION_AGE_MS },
+      resolve,
+      { enableHighAccuracy, timeout: POSITION_TIMEOUT_MS, maximumAge: MAX_POSITION_AGE_MS },
     );
   });
+}
+
+async function getPosition(): Promise<Position | null> {
+  let result = await trackPermissionRequest(requestPosition(true));
+  // On Android high accuracy means GPS alone, which fails indoors and with approximate location.
+  if ('code' in result && result.code !== result.PERMISSION_DENIED) {
+    result = await requestPosition(false);
+  }
+  return 'code' in result ? null : result;
 }
 
 export function createGeolocation(): Geolocation {
@@ -25,5 +32,5 @@ export function createGeolocation(): Geolocation {
     authorizationLevel: 'whenInUse',
     enableBackgroundLocationUpdates: false,
   });
-  return { getPosition: () => trackPermissionRequest(requestPosition()) };
+  return { getPosition };
 }
