@@ -1,8 +1,10 @@
 #!/usr/bin/env bash
 # Builds the Android and iOS release bundles with Metro and compiles them with hermesc, as the
-# native builds do. Fails if a bundle contains a module from dev/.
+# native builds do. Fails if a bundle contains a module from dev/ or exceeds the size limit.
 set -euo pipefail
 cd "$(dirname "$0")/.."
+
+readonly MAX_BYTECODE_BYTES=6000000
 
 case "$(uname -s)" in
   Darwin) hermesc=node_modules/hermes-compiler/hermesc/osx-bin/hermesc ;;
@@ -35,5 +37,10 @@ for platform in android ios; do
   fi
 
   "$hermesc" -w -O -emit-binary -output-source-map -out "$bundle.hbc" "$bundle"
-  echo "$platform: $(($(wc -c <"$bundle.hbc") / 1024)) KiB of Hermes bytecode"
+  size_bytes=$(($(wc -c <"$bundle.hbc")))
+  echo "$platform: $size_bytes bytes of Hermes bytecode"
+  if ((size_bytes >= MAX_BYTECODE_BYTES)); then
+    echo "The $platform bytecode must be under MAX_BYTECODE_BYTES=$MAX_BYTECODE_BYTES" >&2
+    exit 1
+  fi
 done
