@@ -22,7 +22,7 @@ test('Acceptance check 6: an accepted visit that is not en route 25 minutes befo
 
   await expect(page.getByRole('heading', { name: 'At risk · 1' })).toBeVisible();
   await expect(getMonitorRow(page, request)).toContainText(
-    /At risk.*Priya Nair.*Not left · starts in 25 min/,
+    /At risk.*Priya Nair.*Not left · starts in 25\smin/,
   );
 });
 

@@ -27,7 +27,7 @@ test('Acceptance check 11: a withdrawal reopens the request and notifies the cas
 
   await withdrawFromVisit(providerPage, 'Car trouble');
 
-  await expect(providerPage.getByText('No visits yet')).toBeVisible();
+  await expect(providerPage.getByText('No upcoming visits')).toBeVisible();
   const managerPage = await openApp(dana);
   await expect(getMonitorRow(managerPage, request)).toContainText(/Awaiting provider|Offered to/);
   await managerPage.getByRole('button', { name: /^Notifications, \d+ unread/ }).click();

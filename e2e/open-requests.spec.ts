@@ -47,7 +47,7 @@ test('Acceptance check 3: a matching request 5 km away is listed with its distan
   await createRequestInApp(await openApp(dana));
 
   await expect(getOpenRequests(await openApp(priya))).toHaveText([
-    /Today, 10:00 – 11:00 AM\s*5 km.*Wound care/,
+    /Today, 10:00 – 11:00\sAM\s*5\skm.*Wound care/,
   ]);
 });
 
@@ -65,7 +65,7 @@ test('Acceptance check 3: requests sort by urgency, then start, then distance', 
 
   const page = await openApp(priya);
 
-  await expect(getOpenRequests(page)).toHaveText([/9 km.*Urgent/, /3 km/, /7 km/, /1 km/]);
+  await expect(getOpenRequests(page)).toHaveText([/9\skm.*Urgent/, /3\skm/, /7\skm/, /1\skm/]);
 });
 
 test('Acceptance check 4: a request 20 km away is not listed', async ({ server, openApp }) => {
@@ -136,7 +136,7 @@ test('a hint counts the requests beyond the radius and leads to widening it', as
   await page.getByRole('button', { name: '1 more within 25 km' }).click();
   await page.getByRole('button', { name: 'Save profile' }).click();
 
-  await expect(getOpenRequests(page)).toHaveText([/20 km/]);
+  await expect(getOpenRequests(page)).toHaveText([/20\skm/]);
 });
 
 test('the accept sheet confirms that a visit fits between two others', async ({

@@ -48,7 +48,7 @@ test('a slot that ends at midnight saves and matches a visit at 23:00', async ({
   await page.getByRole('button', { name: 'Set hours' }).click();
   await page.getByRole('button', { name: 'Save profile' }).click();
 
-  await expect(getOpenRequests(page)).toHaveText([/11:00 – 11:30 PM/]);
+  await expect(getOpenRequests(page)).toHaveText([/11:00 – 11:30\sPM/]);
 });
 
 test('the hint about hours opens the profile at the availability', async ({ server, openApp }) => {

@@ -71,7 +71,7 @@ test('Book again repeats a completed visit on the next day', async ({ server, op
 
   await openRequest(page, { number });
   await expect(page.getByText(/4520 13th St NW.*Apt 2|Apt 2.*4520 13th St NW/)).toBeVisible();
-  await expect(getOpenRequests(await openApp(priya))).toContainText(/Tomorrow.*10:00 – 11:00 AM/);
+  await expect(getOpenRequests(await openApp(priya))).toContainText(/Tomorrow.*10:00 – 11:00\sAM/);
 });
 
 test('typing a name offers an earlier patient, whose details fill the form', async ({

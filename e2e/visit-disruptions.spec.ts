@@ -46,7 +46,7 @@ test('the patient is not home: the nurse marks the visit missed, and the case ma
   await openMarkMissedSheet(providerPage);
   await submitMissedSheet(providerPage, 'Not home', 'Rang twice, no answer');
 
-  await expect(providerPage.getByText('No visits yet')).toBeVisible();
+  await expect(providerPage.getByText('No upcoming visits')).toBeVisible();
   await expect(getMonitorRow(managerPage, request)).toContainText(/Missed.*Not home/);
   await openRequest(managerPage, request);
   await expect(getTimelineEntries(managerPage).last()).toContainText('Rang twice, no answer');
@@ -72,7 +72,7 @@ test('the patient is taken to hospital: the case manager marks the visit missed,
   await submitMissedSheet(managerPage, 'Hospitalised', 'Her daughter called');
 
   await expect(managerPage.getByTestId('patient-card')).toContainText('Missed');
-  await expect(providerPage.getByText('No visits yet')).toBeVisible();
+  await expect(providerPage.getByText('No upcoming visits')).toBeVisible();
 });
 
 test('a nurse calls in sick: the case manager releases her, and another nurse takes the visit', async ({
@@ -91,7 +91,7 @@ test('a nurse calls in sick: the case manager releases her, and another nurse ta
   await releaseProvider(managerPage, 'Called in sick');
   await acceptVisit(await openApp(grace));
 
-  await expect(sickProviderPage.getByText('No visits yet')).toBeVisible();
+  await expect(sickProviderPage.getByText('No upcoming visits')).toBeVisible();
   await expect(getTimelineEntries(managerPage)).toHaveText([
     /Accepted.*Priya Nair/,
     /Provider released.*Called in sick/,

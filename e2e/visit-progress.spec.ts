@@ -38,10 +38,10 @@ test('Acceptance check 7: a completed visit has four timeline entries and is on 
   await openRequest(managerPage, request);
 
   await expect(getTimelineEntries(managerPage)).toHaveText([
-    /Accepted.*7:00 AM.*Priya Nair/,
-    /En route.*9:40 AM/,
-    /Checked in.*10:04 AM/,
-    /Completed.*10:47 AM.*Dressing changed, healing well\./,
+    /Accepted.*7:00\sAM.*Priya Nair/,
+    /En route.*9:40\sAM/,
+    /Checked in.*10:04\sAM/,
+    /Completed.*10:47\sAM.*Dressing changed, healing well\./,
   ]);
   await expect(managerPage.getByTestId('patient-card')).toContainText('On time');
 });
@@ -94,7 +94,7 @@ test.describe('expected arrival', () => {
     await startTravel(providerPage);
 
     await expect(getMonitorRow(managerPage, request)).toContainText(
-      /On time.*Expected about 11:10 AM, after the window/,
+      /On time.*Expected about 11:10\sAM, after the window/,
     );
     await server.runJobs();
     await server.runJobs();

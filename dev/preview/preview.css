@@ -111,3 +111,13 @@ textarea {
   cursor: pointer;
   pointer-events: auto;
 }
+
+/* As in React Native, where nothing shrinks unless its style says so. */
+svg {
+  flex-shrink: 0;
+}
+
+/* react-native-web applies `thumbColor` only while a switch is off. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
+}

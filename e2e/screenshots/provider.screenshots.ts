@@ -26,7 +26,7 @@ const openSettings = press('Settings');
 
 captureStates(priya, {
   open: [launchApp],
-  'accept-sheet': [pressRow('Urgent'), waitForText(/about \d+ min/)],
+  'accept-sheet': [pressRow('Urgent'), waitForText(/about \d+\smin/)],
   'accept-direct-offer': [closeSheet, pressRow('Asked for you')],
   'accept-series': [closeSheet, pressRow('4 visits')],
   'open-end': [closeSheet, scrollToEnd],

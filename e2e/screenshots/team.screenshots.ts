@@ -47,6 +47,8 @@ captureStates(dana, {
 captureStates(dana, {
   'access-log': [...openTeam, pressRow('Access log')],
   'access-log-search-empty': [search('zebra'), waitForText('No matching entries')],
+});
+captureStates(dana, {
   'access-log-loading': [
     ...openTeam,
     waitForText('Priya Nair'),

@@ -42,7 +42,7 @@ export async function completeVisit(page: Page, note = 'Dressing changed.'): Pro
   await page.getByRole('button', { name: 'Complete visit' }).click();
   await page.getByRole('textbox', { name: 'Visit note' }).fill(note);
   await page.getByRole('button', { name: 'Save note and complete' }).click();
-  await expect(page.getByText('Visit completed.')).toBeVisible();
+  await expect(page.getByText('Visit completed')).toBeVisible();
 }
 
 /** Withdraws through the visit's own screen, which every card leads to. */

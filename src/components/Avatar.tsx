@@ -26,7 +26,11 @@ export function Avatar({
 }: AvatarProps) {
   const color = variant === 'filled' ? 'textInverse' : 'primaryStrong';
   return (
-    <View style={[styles.disc, styles[variant], { width: size, height: size }]}>
+    // Initials taken from `name` would repeat, to a screen reader, the name that is beside them.
+    <View
+      aria-hidden={name !== ''}
+      style={[styles.disc, styles[variant], { width: size, height: size }]}
+    >
       {Icon ? (
         <Icon size={size * ICON_SIZE_RATIO} color={colors[color]} />
       ) : (

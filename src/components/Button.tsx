@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { colors, opacities, radii, sizes, spacing, tones } from '../theme';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 
 const VARIANT_COLORS = {
   primary: {
@@ -58,6 +59,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { background, border, content } = VARIANT_COLORS[variant];
+  const isCompact = useIsCompact();
   return (
     <Touchable
       aria-label={accessibleName}
@@ -68,6 +70,7 @@ export function Button({
         styles.button,
         styles[size],
         { backgroundColor: background, borderColor: border },
+        isCompact && styles.narrow,
         variant === 'text' && styles.textOnly,
         disabled && styles.disabled,
         style,
@@ -106,8 +109,9 @@ const styles = StyleSheet.create({
   compact: {
     minHeight: sizes.touchTarget,
     borderRadius: radii.control,
-    paddingHorizontal: spacing.sm + spacing.xxs,
+    paddingHorizontal: spacing.md,
   },
+  narrow: { gap: 6, paddingHorizontal: spacing.sm },
   textOnly: { minWidth: sizes.touchTarget, paddingHorizontal: 0 },
   disabled: { opacity: opacities.disabled },
   label: { flexShrink: 1 },

@@ -1,21 +1,22 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
+import { useIsCompact } from './useIsCompact';
 
 const MIN_BUTTON_WIDTH = 132;
 
 type ButtonRowProps = { children: ReactNode };
 
-/** Places buttons side by side at equal widths, and stacks them when the text size is large. */
+/** Equal widths where there is room. Otherwise each fits its label, and they stack if they must. */
 export function ButtonRow({ children }: ButtonRowProps) {
-  const { fontScale } = useWindowDimensions();
+  const flexBasis = useIsCompact() ? 'auto' : MIN_BUTTON_WIDTH;
   return (
     <View style={styles.row}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((button) => (
-          <View key={button.key} style={[styles.cell, { flexBasis: MIN_BUTTON_WIDTH * fontScale }]}>
+          <View key={button.key} style={[styles.cell, { flexBasis }]}>
             {button}
           </View>
         ))}

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, opacities, radii, sizes, spacing } from '../theme';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 
 const PILL_HEIGHT = 34;
 /** The transparent space above and below the pill that completes its touch target. */
@@ -16,6 +17,8 @@ type ChipProps = {
   role?: 'button' | 'radio' | 'checkbox';
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
+  /** Leaves only the icons. `label` is still the accessible name. */
+  isLabelHidden?: boolean;
   /** Shows a spinner in place of `icon`. */
   isLoading?: boolean;
   disabled?: boolean;
@@ -29,10 +32,12 @@ export function Chip({
   role = 'button',
   icon: Icon,
   trailingIcon: TrailingIcon,
+  isLabelHidden = false,
   isLoading = false,
   disabled = false,
   'aria-label': accessibleName = label,
 }: ChipProps) {
+  const isCompact = useIsCompact();
   const color = isSelected ? 'textInverse' : 'primary';
   return (
     <Touchable
@@ -44,12 +49,14 @@ export function Chip({
       onPress={() => onPress()}
       style={[styles.target, disabled && styles.disabled]}
     >
-      <View style={[styles.pill, isSelected && styles.selected]}>
+      <View style={[styles.pill, isCompact && styles.narrow, isSelected && styles.selected]}>
         {isLoading && <ActivityIndicator color={colors[color]} />}
         {Icon && !isLoading && <Icon size={sizes.iconSmall} color={colors[color]} />}
-        <ThemedText variant="secondaryStrong" color={color} style={styles.label}>
-          {label}
-        </ThemedText>
+        {!isLabelHidden && (
+          <ThemedText variant="secondaryStrong" color={color} style={styles.label}>
+            {label}
+          </ThemedText>
+        )}
         {TrailingIcon && <TrailingIcon size={sizes.iconSmall} color={colors[color]} />}
       </View>
     </Touchable>
@@ -72,6 +79,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  narrow: { paddingHorizontal: spacing.sm },
   selected: { borderColor: colors.primaryStrong, backgroundColor: colors.primaryStrong },
   label: { flexShrink: 1 },
   disabled: { opacity: opacities.disabled },

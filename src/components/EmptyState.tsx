@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../theme';
 import { ThemedText } from './ThemedText';
+import { useIsCompact } from './useIsCompact';
 
 type EmptyStateProps = {
   icon: LucideIcon;
@@ -14,10 +15,11 @@ type EmptyStateProps = {
 };
 
 export function EmptyState({ icon: Icon, title, message, children }: EmptyStateProps) {
+  const isCompact = useIsCompact();
   return (
-    <View style={styles.container}>
-      <View style={styles.disc}>
-        <Icon size={44} strokeWidth={1.75} color={colors.primary} />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <View style={[styles.disc, isCompact && styles.compactDisc]}>
+        <Icon size={isCompact ? 32 : 44} strokeWidth={1.75} color={colors.primary} />
       </View>
       <ThemedText role="heading" variant="subtitle" align="center">
         {title}
@@ -51,6 +53,8 @@ const styles = StyleSheet.create({
     borderColor: colors.track,
     backgroundColor: colors.primarySoft,
   },
+  compactContainer: { paddingTop: spacing.md },
+  compactDisc: { width: 92, height: 92, borderWidth: 9 },
   message: { maxWidth: 310 },
-  actions: { gap: spacing.sm, minWidth: 160, maxWidth: '100%', marginTop: spacing.md },
+  actions: { gap: spacing.sm, minWidth: 180, maxWidth: '100%', marginTop: spacing.md },
 });

@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing, tones, type Tone } from '../theme';
+import { colors, radii, sizes, spacing, tones, type Tone } from '../theme';
 import { ThemedText } from './ThemedText';
 
 type NoticeProps = {
@@ -24,7 +24,14 @@ export function Notice({
   children,
 }: NoticeProps) {
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: tones[tone].background }]}>
+    <View
+      aria-live="polite"
+      style={[
+        styles.notice,
+        { backgroundColor: tones[tone].background },
+        tone === 'neutral' && styles.outlined,
+      ]}
+    >
       <Icon size={sizes.icon} color={tones[tone].foreground} />
       <View style={styles.content}>
         <ThemedText variant="label" tone={tone}>
@@ -48,5 +55,7 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radii.control,
   },
+  // The neutral tint is too close to the screen's background to show on it.
+  outlined: { borderWidth: 1, borderColor: colors.border },
   content: { flex: 1, gap: spacing.sm },
 });

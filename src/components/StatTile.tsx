@@ -5,6 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { CHROME_MAX_FONT_SCALE, colors, radii, spacing, tones, type Tone } from '../theme';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
+
+/** A longer value is set smaller, so that the icon still fits beside it. */
+const MAX_LARGE_VALUE_LENGTH = 2;
 
 type StatTileProps = {
   value: string | number;
@@ -28,12 +32,16 @@ export function StatTile({
 }: StatTileProps) {
   const { t } = useTranslation();
   const { foreground, background } = tones[tone ?? 'neutral'];
+  const isCompact = useIsCompact();
+  const isValueSmall =
+    variant === 'inset' || (!!Icon && `${value}`.length > MAX_LARGE_VALUE_LENGTH);
   const containerProps = {
     accessible: true,
     'aria-label': t('fields.labelWithValue', { label, value }),
     style: [
       styles.tile,
       styles[variant],
+      isCompact && styles.narrow,
       isSelected && { borderColor: foreground, backgroundColor: background },
     ],
   };
@@ -41,7 +49,7 @@ export function StatTile({
     <>
       <View style={styles.valueRow}>
         <ThemedText
-          variant={variant === 'card' ? 'title' : 'heading'}
+          variant={isValueSmall ? 'heading' : 'title'}
           tone={tone}
           maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
           style={styles.value}
@@ -69,13 +77,12 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     maxWidth: '100%',
     gap: spacing.xxs,
-    paddingVertical: 10,
-    paddingLeft: 10,
-    paddingRight: 6,
+    padding: 10,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,
   },
+  narrow: { paddingLeft: 7, paddingRight: 4 },
   card: { flexBasis: 0, backgroundColor: colors.surface },
   // Inset tiles hold words, so each takes the width that it needs.
   inset: { backgroundColor: colors.field },

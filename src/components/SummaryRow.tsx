@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, type Tone } from '../theme';
 import { ThemedText } from './ThemedText';
 
 /** Below this text width the badge wraps under the text instead of squeezing it. */
-const MIN_TEXT_WIDTH = 130;
+const MIN_TEXT_WIDTH = 148;
 
 export type SummaryRowProps = {
   title: string;
@@ -29,11 +29,12 @@ export function SummaryRow({
   badge,
   trailing,
 }: SummaryRowProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       {leading}
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <ThemedText variant={titleVariant} tone={titleTone}>
             {title}
           </ThemedText>
@@ -53,5 +54,5 @@ export function SummaryRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm + spacing.xxs },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,6 +2,13 @@ import { Text, type TextProps } from 'react-native';
 
 import { colors, tones, typography, type ColorName, type TextVariant, type Tone } from '../theme';
 
+const SPACE_BEFORE_UNIT_PATTERN = /(\d) (AM|PM|min|h|km|m)\b/g;
+
+/** Prevents a line break between a number and its unit, as in "45 min". */
+function joinUnits(text: string): string {
+  return text.replace(SPACE_BEFORE_UNIT_PATTERN, '$1\u00a0$2');
+}
+
 type ThemedTextProps = TextProps & {
   variant?: TextVariant;
   color?: ColorName;
@@ -16,6 +23,7 @@ export function ThemedText({
   tone,
   align,
   style,
+  children,
   ...textProps
 }: ThemedTextProps) {
   const textColor = tone ? tones[tone].foreground : colors[color];
@@ -23,6 +31,8 @@ export function ThemedText({
     <Text
       {...textProps}
       style={[typography[variant], { color: textColor, textAlign: align }, style]}
-    />
+    >
+      {typeof children === 'string' ? joinUnits(children) : children}
+    </Text>
   );
 }

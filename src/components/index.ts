@@ -57,3 +57,4 @@ export * from './ToastHost';
 export * from './toasts';
 export * from './Touchable';
 export * from './useContentPadding';
+export * from './useIsCompact';

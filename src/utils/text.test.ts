@@ -4,6 +4,7 @@ it.each([
   ['Priya Nair', 'PN'],
   ['Dr. Lena Ortiz, MD', 'LO'],
   ['  mary  jo   smith ', 'MS'],
+  ['Arthur Boone Jr.', 'AB'],
   ['Drew', 'D'],
   ['Émile Åberg', 'ÉÅ'],
   ['June (Whitaker)', 'JW'],

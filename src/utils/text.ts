@@ -1,5 +1,5 @@
 const HONORIFIC_PATTERN = /^(dr|mr|mrs|ms|mx|prof)\.?\s+/i;
-const CREDENTIALS_PATTERN = /,\s*(rn|lpn|np|md|pt|dpt|ot|cna|jr|sr)\.?$/i;
+const CREDENTIALS_PATTERN = /(,\s*(rn|lpn|np|md|pt|dpt|ot|cna)|[,\s]+(jr|sr))\.?$/i;
 const LETTER_PATTERN = /[\p{L}\p{N}]/u;
 
 /** The first letters of the first and last names: "LO" for "Dr. Lena Ortiz, MD". */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type ReportDays, shareApiFile } from '../../api';
-import { Chip, ChipGroup, ChipRow } from '../../components';
+import { Chip, ChipGroup, ChipRow, useIsCompact } from '../../components';
 import { useSubmit, useTimeContext } from '../../hooks';
 import { useAppDispatch } from '../../store';
 import { spacing } from '../../theme';
@@ -14,6 +14,7 @@ type ReportToolbarProps = { days: ReportDays; onChangeDays: (days: ReportDays) =
 
 export function ReportToolbar({ days, onChangeDays }: ReportToolbarProps) {
   const { t } = useTranslation('reports');
+  const isCompact = useIsCompact();
   const dispatch = useAppDispatch();
   const { timezone, now } = useTimeContext();
   const today = toZonedDateTime(now, timezone).toISODate();
@@ -39,6 +40,7 @@ export function ReportToolbar({ days, onChangeDays }: ReportToolbarProps) {
         <Chip
           icon={Share}
           label={t('export')}
+          isLabelHidden={isCompact}
           isLoading={isSubmitting}
           disabled={isDisabled}
           onPress={submit}

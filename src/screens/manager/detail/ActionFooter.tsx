@@ -9,11 +9,13 @@ type ActionFooterProps = {
 export function ActionFooter({ actions }: ActionFooterProps) {
   return (
     <ButtonRow>
-      {actions.map(({ label, onPress, disabled, isLoading }, index) => (
+      {actions.map(({ label, onPress, disabled, isLoading, isDestructive }, index) => (
         <Button
           key={label}
           label={label}
-          variant={index === actions.length - 1 ? 'primary' : 'secondary'}
+          variant={
+            index === actions.length - 1 ? 'primary' : isDestructive ? 'destructive' : 'secondary'
+          }
           disabled={disabled}
           isLoading={isLoading}
           onPress={onPress}

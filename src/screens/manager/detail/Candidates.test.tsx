@@ -41,7 +41,7 @@ describe('Request Detail candidates', () => {
   it('names the criterion that excludes a provider', async () => {
     await renderCandidates([], [{ ...createMatchingProvider(), failedCriterion: 'time_off' }]);
 
-    expect(await screen.findByText('On time off')).toBeOnTheScreen();
+    expect(await screen.findByText('Has time off that day')).toBeOnTheScreen();
   });
 
   it('reveals the providers after the nearest three', async () => {

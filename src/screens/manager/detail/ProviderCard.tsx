@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { VisitDetail } from '../../../api';
 import { Avatar, Card, Divider, SummaryRow, ThemedText } from '../../../components';
 import { useSession, useTimeContext } from '../../../hooks';
-import { formatPhone, joinDetails } from '../../../utils';
+import { formatPhone } from '../../../utils';
 import { getEtaStatus } from '../visitStatus';
 import { CallButton } from './CallButton';
 
@@ -18,16 +18,18 @@ export function ProviderCard({ request }: ProviderCardProps) {
     return null;
   }
 
+  const profession = request.providerOtherTypeLabel ?? t(`providerTypes.${providerType}`);
   return (
     <Card>
       <SummaryRow
         leading={<Avatar name={providerName} />}
         title={providerName}
         titleVariant="bodyStrong"
-        subtitle={joinDetails(
-          request.providerOtherTypeLabel ?? t(`providerTypes.${providerType}`),
-          providerPhone && formatPhone(providerPhone, organisation.phoneRegion),
-        )}
+        subtitle={
+          providerPhone === null
+            ? profession
+            : `${profession}\n${formatPhone(providerPhone, organisation.phoneRegion)}`
+        }
         trailing={<CallButton displayName={providerName} phone={providerPhone} />}
       />
       {etaStatus.tone && status !== 'cancelled' && (

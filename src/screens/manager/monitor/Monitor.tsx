@@ -8,6 +8,7 @@ import { type ScreenProps, useAppNavigation } from '../../../navigation';
 import { QueryView } from '../../common';
 import { FirstRequestPrompt } from './FirstRequestPrompt';
 import { MonitorList } from './MonitorList';
+import { MonitorSkeleton } from './MonitorSkeleton';
 import { MonitorToolbar } from './MonitorToolbar';
 import { useMonitor } from './useMonitor';
 
@@ -38,6 +39,7 @@ function FilteredMonitor({ initialScope }: FilteredMonitorProps) {
     <>
       <QueryView
         query={overview}
+        skeleton={<MonitorSkeleton />}
         toolbar={!isFirstUse && <MonitorToolbar filters={filters} onChange={updateFilters} />}
       >
         {(page) =>

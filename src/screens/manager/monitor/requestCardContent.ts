@@ -12,6 +12,9 @@ import {
 } from '../../../utils';
 import { getBadgeStatus, getEtaStatus } from '../visitStatus';
 
+/** About what fits on one line beside the avatar and the badge. */
+const MAX_TITLE_LENGTH = 22;
+
 /** Primitives only, so that a memoised card renders again only when what it shows changes. */
 export interface RequestCardContent {
   requestId: string;
@@ -47,6 +50,17 @@ function formatSchedule(row: MonitorRow, context: TimeContext): string {
     : `${formatRelativeDay(windowStart, context)}\n${times}`;
 }
 
+/** Skills that would wrap the title move to the subtitle. */
+function buildSummary(row: MonitorRow, context: TimeContext): { title: string; subtitle: string } {
+  const providerType = i18next.t(`providerTypes.${row.providerType}`);
+  const skills = row.requiredSkills.join(', ');
+  const title = joinDetails(providerType, skills);
+  const schedule = formatSchedule(row, context);
+  return title.length > MAX_TITLE_LENGTH
+    ? { title: providerType, subtitle: `${skills}\n${schedule}` }
+    : { title, subtitle: schedule };
+}
+
 export function buildRequestCardContent(
   row: MonitorRow,
   { timeContext, isNumberShown }: ContentOptions,
@@ -58,11 +72,7 @@ export function buildRequestCardContent(
     requestNumber: row.number,
     isNumberShown,
     patientInitials: row.patientInitials,
-    title: joinDetails(
-      i18next.t(`providerTypes.${row.providerType}`),
-      row.requiredSkills.join(', '),
-    ),
-    subtitle: formatSchedule(row, timeContext),
+    ...buildSummary(row, timeContext),
     badgeStatus: getBadgeStatus(row),
     isUrgent: row.urgency === 'urgent',
     ownerName: row.ownerName,

@@ -25,7 +25,7 @@ async function renderSetup() {
 
 async function saveProfile(api) {
   await pressButton('Save profile');
-  await screen.findByText('Profile saved.');
+  await screen.findByText('Profile saved');
   return api.getRequests(SAVE_ROUTE)[0].body;
 }
 

@@ -97,7 +97,7 @@ describe('My visits', () => {
 
     await pressButton('Check in');
 
-    expect(await screen.findByText('Checked in.')).toBeOnTheScreen();
+    expect(await screen.findByText('You’re checked in')).toBeOnTheScreen();
   });
 
   it('withdraws with a reason', async () => {
@@ -107,7 +107,7 @@ describe('My visits', () => {
     fireEvent.changeText(screen.getByLabelText('Reason'), 'Car trouble');
     await pressButton('Withdraw from visit');
 
-    await screen.findByText('No visits yet');
+    await screen.findByText('No upcoming visits');
     expect(api.getRequests('POST /requests/:id/withdraw')[0].body).toEqual({
       reason: 'Car trouble',
     });
@@ -152,7 +152,7 @@ describe('Position', () => {
     );
     await typeVisitNote('Healing well.');
     await pressButton('Save note and complete');
-    await screen.findByText('No visits yet');
+    await screen.findByText('No upcoming visits');
 
     resolvePosition(POSITION);
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Visit } from '../../../api';
-import { Avatar, StatusBadge, SummaryRow } from '../../../components';
+import { Avatar, StatusBadge, SummaryRow, useIsCompact } from '../../../components';
 import { useTimeContext } from '../../../hooks';
 import { spacing } from '../../../theme';
 import {
@@ -19,6 +19,7 @@ type VisitSummaryProps = {
 };
 
 export function VisitSummary({ visit, isDayShown = false }: VisitSummaryProps) {
+  const isCompact = useIsCompact();
   const timeContext = useTimeContext();
   const { windowStart, windowEnd } = visit;
   const formatArrival =
@@ -33,7 +34,7 @@ export function VisitSummary({ visit, isDayShown = false }: VisitSummaryProps) {
         formatDuration(visit.durationMin),
       )}
       badge={
-        <View style={styles.badges}>
+        <View style={[styles.badges, isCompact ? styles.row : styles.column]}>
           <StatusBadge status={visit.status} />
           {visit.timeliness === 'late' && <StatusBadge status="late" />}
           {visit.urgency === 'urgent' && <StatusBadge status="urgent" />}
@@ -44,5 +45,8 @@ export function VisitSummary({ visit, isDayShown = false }: VisitSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  badges: { alignItems: 'flex-start', gap: spacing.xs },
+  badges: { gap: spacing.xs },
+  column: { alignItems: 'flex-end' },
+  // On a compact screen the badges wrap under the text, where there is width for a row.
+  row: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
 });

@@ -25,7 +25,7 @@ export function RecordRequestCard({ record }: RecordRequestCardProps) {
       <RecordHeading record={record} />
       <Divider />
       <DetailRow icon={FileText} text={formatRecordTypes(record.recordTypes)} />
-      <DetailRow icon={ClipboardList} text={record.reason} />
+      <DetailRow icon={ClipboardList} text={record.reason} caption={t('detail.reason')} />
       {record.message !== '' && <DetailRow icon={MessageSquare} text={record.message} />}
       <DetailRow
         icon={CalendarClock}
