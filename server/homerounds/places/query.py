@@ -9,8 +9,10 @@ UNIT_PATTERN = re.compile(
     r"""
     \b(?:apartment|apt|unit|suite|ste|room|rm|floor|building|bldg|lot|trailer|trlr|space|spc)
         (?![a-z]) [.:\s]* (?:\#\s*|no\b\.?\s*)?
-        (?![0-9]{5}(?:-[0-9]{4})?$)  # In "5 Open Space 02139", that is the ZIP code.
+        (?![0-9]{5}(?:-[0-9]{4})?(?:\W+u\.?s|\W+united|$))  # "Open Space 02139" has no unit.
         (?:[a-z]{0,2}-?[0-9]+[a-z]{0,2}(?:-[a-z0-9]+)?|[a-z]|ph|rear|front|upper|lower)\b
+        (?:\s+rear\b)?
+    | \b(?:basement|rear|front|upper|lower)\s+(?:apartment|apt|unit)\b(?![.:\s]*\#?[0-9]{1,4}\b)\.?
     | \b(?:[0-9]+(?:st|nd|rd|th)|ground|first|second|third|top)\s+(?:floor|fl)\b\.?
     | \bfl\.?\s*(?!3[2-4]?$)[0-9]{1,2}\b  # "FL 33" and "FL 33101" are Florida and its ZIP code.
     | (?<!^)\#\s*[a-z0-9][a-z0-9-]*  # At the start it marks the house number,
@@ -21,7 +23,7 @@ UNIT_PATTERN = re.compile(
 # A number after the street, as in "18 Clary St 2B". In "5 County Rd 12" it is the road's own.
 BARE_UNIT_PATTERN = re.compile(
     r"""
-    (?P<street>[0-9].*[a-z]\.?) ,?\s
+    (?P<street>[0-9].*[a-z]\.?) (?:,|\s-)?\s
     (?P<unit>(?:[a-z]-?)?[1-9][0-9]{0,3}(?:-?[a-z])?)
     (?P<locality>[,\s].*|)
     """,
