@@ -12,12 +12,12 @@ SIGN_UP_BODY = {
 INVITEE_EMAIL = "sam@lakeside.example"
 
 
-def get_refusal(response):
-    return response.status_code, response.json()["code"]
-
-
 async def sign_in(client, email, password=PASSWORD):
     return await client.post("/auth/login", json={"email": email, "password": password})
+
+
+async def close_account(user):
+    return await user.client.post("/me/close", json={"password": PASSWORD})
 
 
 async def create_invite(admin, **overrides):

@@ -8,10 +8,10 @@ from tests.accounts.helpers import (
     INVITEE_EMAIL,
     accept_invite,
     create_invite,
-    get_refusal,
     preview_invite,
     sign_in,
 )
+from tests.responses import get_refusal
 
 
 async def test_accept_joins_the_organisation_with_the_invited_email(client, admin):

@@ -10,10 +10,10 @@ from tests.accounts.helpers import (
     accept_invite,
     create_invite,
     deliver_emails,
-    get_refusal,
     sign_in,
 )
 from tests.factories import PASSWORD
+from tests.responses import get_refusal
 
 NEW_PASSWORD = "a different password"
 

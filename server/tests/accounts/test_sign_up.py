@@ -1,6 +1,7 @@
 import pytest
 
-from tests.accounts.helpers import SIGN_UP_BODY, accept_invite, create_invite, get_refusal
+from tests.accounts.helpers import SIGN_UP_BODY, accept_invite, create_invite
+from tests.responses import get_refusal
 
 
 async def test_sign_up_creates_an_admin_case_manager(client):

@@ -80,13 +80,21 @@ async def test_idle_socket_gets_a_heartbeat(monkeypatch, open_socket, nurse):
     assert await receive_message(websocket) == {"type": "heartbeat"}
 
 
-async def test_lost_listen_connection_resyncs_and_resumes(context, factory, open_socket, nurse):
+async def test_lost_listen_connection_sends_a_resync(factory, open_socket, nurse):
     websocket = await open_socket(nurse)
 
     await factory.execute_statement(TERMINATE_LISTENER_STATEMENT)
 
     assert await receive_message(websocket) == {"type": "resync"}
+
+
+async def test_events_resume_after_a_lost_listen_connection(context, factory, open_socket, nurse):
+    websocket = await open_socket(nurse)
+    await factory.execute_statement(TERMINATE_LISTENER_STATEMENT)
+    await receive_message(websocket)
+
     await commit_event(context, nurse, EventType.REQUEST_CHANGED)
+
     assert (await receive_message(websocket))["type"] == "request_changed"
 
 

@@ -3,11 +3,11 @@ import asyncio
 import pytest
 from sqlalchemy import select, update
 
-from homerounds.notifications.models import Notification
 from homerounds.records.models import RecordAttachment
 from homerounds.records.service import decline_pending_records
 from homerounds.visits.models import VisitRequest
 from tests.records.helpers import create_photo, upload_photos
+from tests.visits.helpers import list_notification_kinds
 
 REPLY = ("reply", {"replyText": "BP 128/82"})
 DECLINE = ("decline", {"reason": "Sent by fax"})
@@ -16,10 +16,6 @@ DECLINE = ("decline", {"reason": "Sent by fax"})
 async def post_answer(user, record_url, answer):
     action, body = answer
     return await user.client.post(f"{record_url}/{action}", json=body)
-
-
-async def list_notification_kinds(factory, user):
-    return await factory.select_rows(select(Notification.kind).filter_by(user_id=user.id))
 
 
 async def test_reply_shows_as_fulfilled_to_the_case_manager(manager, nurse, record_url):

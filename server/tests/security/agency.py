@@ -8,6 +8,7 @@ from sqlalchemy import event
 from tests.accounts.helpers import create_invite
 from tests.factories import SignedInUser
 from tests.records.helpers import create_photo, upload_photos
+from tests.responses import read_json
 from tests.security.markers import TEXT_MARKER, build_marked_request
 from tests.visits.helpers import STEPS_BY_STATUS, WINDOW_START, post_action
 
@@ -19,12 +20,6 @@ class Agency:
     users: dict[str, SignedInUser]
     # By path parameter, or by a request's status.
     ids: dict[str, str]
-
-
-async def read_json(pending_response):
-    response = await pending_response
-    assert response.is_success, response.text
-    return response.json() if response.content else None
 
 
 async def create_users(factory, organisation):

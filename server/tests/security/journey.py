@@ -3,7 +3,8 @@
 from datetime import timedelta
 
 from tests.records.helpers import create_photo, upload_photos
-from tests.security.agency import RECORD_BODY, read_json
+from tests.responses import read_json
+from tests.security.agency import RECORD_BODY
 from tests.security.markers import MARKED_FIELDS, TEXT_MARKER, build_marked_request
 from tests.visits.helpers import build_window, post_action
 

@@ -9,7 +9,8 @@ from tests.live.helpers import (
     receive_close_code,
     receive_pending_messages,
 )
-from tests.security.agency import create_agency, read_json
+from tests.responses import read_json
+from tests.security.agency import create_agency
 from tests.security.calls import build_call
 from tests.security.markers import MARKERS, find_markers
 from tests.security.matrix import PRIVATE_ROWS, PUBLIC_ROWS, ROWS

@@ -1,11 +1,7 @@
 """The last admin can close their account only while nobody and nothing depends on them."""
 
-from tests.accounts.helpers import accept_invite, create_invite, get_refusal
-from tests.factories import PASSWORD
-
-
-async def close_account(user):
-    return await user.client.post("/me/close", json={"password": PASSWORD})
+from tests.accounts.helpers import accept_invite, close_account, create_invite
+from tests.responses import get_refusal
 
 
 async def test_sole_admin_of_an_unused_organisation_can_close(admin):

@@ -6,8 +6,9 @@ from sqlalchemy import select
 
 from homerounds.records.models import RecordRequest, RecordStatus
 from homerounds.visits.models import Status, VisitRequest
-from tests.accounts.helpers import SIGN_UP_BODY, get_refusal, sign_in
-from tests.factories import PASSWORD, START_TIME
+from tests.accounts.helpers import SIGN_UP_BODY, close_account, sign_in
+from tests.factories import START_TIME
+from tests.responses import get_refusal
 
 VISIT_STATUSES = [Status.ACCEPTED, Status.EN_ROUTE, Status.CHECKED_IN, Status.COMPLETED]
 
@@ -135,7 +136,7 @@ async def test_successor_must_be_another_active_colleague(
 
 
 async def test_closing_an_account_frees_its_email(client, nurse):
-    await nurse.client.post("/me/close", json={"password": PASSWORD})
+    await close_account(nurse)
 
     response = await client.post("/auth/signup", json=SIGN_UP_BODY | {"email": nurse.email})
 
@@ -143,13 +144,13 @@ async def test_closing_an_account_frees_its_email(client, nurse):
 
 
 async def test_closing_an_account_releases_its_visits(factory, nurse, caseload):
-    await nurse.client.post("/me/close", json={"password": PASSWORD})
+    await close_account(nurse)
 
     assert (await select_visit_values(factory, VisitRequest.status))[:2] == [Status.OPEN] * 2
 
 
 async def test_closed_account_cannot_be_reactivated(admin, nurse):
-    await nurse.client.post("/me/close", json={"password": PASSWORD})
+    await close_account(nurse)
 
     assert (await admin.client.post(f"/team/{nurse.id}/reactivate")).status_code == 404
 

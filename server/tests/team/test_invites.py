@@ -9,9 +9,9 @@ from tests.accounts.helpers import (
     accept_invite,
     create_invite,
     deliver_emails,
-    get_refusal,
     preview_invite,
 )
+from tests.responses import get_refusal
 
 
 @pytest.fixture
@@ -140,14 +140,22 @@ async def test_list_pages_through_every_invite(admin):
     assert (last_page["totalCount"], last_page["nextCursor"]) == (60, None)
 
 
-@pytest.mark.parametrize(("method", "action"), [("PUT", "admin"), ("POST", "deactivate")])
-async def test_former_admins_tokens_stay_expired_after_a_resend(
-    client, factory, organisation, admin, created, invite_path, method, action
-):
-    other_admin = await factory.create_case_manager(organisation, is_admin=True)
-    await other_admin.client.request(method, f"/team/{admin.id}/{action}", json={"isAdmin": False})
+@pytest.fixture(params=[("PUT", "admin"), ("POST", "deactivate")], ids=["demoted", "deactivated"])
+async def other_admin(request, factory, organisation, admin, created):
+    """An admin who has removed the inviting `admin`."""
+    method, action = request.param
+    user = await factory.create_case_manager(organisation, is_admin=True)
+    await user.client.request(method, f"/team/{admin.id}/{action}", json={"isAdmin": False})
+    return user
+
+
+async def test_former_admins_invites_expire(other_admin):
     assert await list_invite_statuses(other_admin) == ["expired"]
 
+
+async def test_former_admins_tokens_stay_expired_after_a_resend(
+    client, other_admin, created, invite_path
+):
     await other_admin.client.post(f"{invite_path}/resend")
 
     response = await accept_invite(client, created["inviteToken"])

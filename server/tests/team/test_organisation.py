@@ -3,7 +3,7 @@ from sqlalchemy import select
 
 from homerounds.providers.models import ProviderProfile
 from homerounds.visits.models import Status, VisitRequest
-from tests.accounts.helpers import get_refusal
+from tests.responses import get_refusal
 
 RENAME = {"oldName": "Wound care", "newName": "Dressings"}
 

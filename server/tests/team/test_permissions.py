@@ -4,8 +4,8 @@ import pytest
 from sqlalchemy import select
 
 from homerounds.accounts.models import User
-from tests.accounts.helpers import get_refusal
-from tests.factories import PASSWORD
+from tests.accounts.helpers import close_account
+from tests.responses import get_refusal
 
 
 async def verify_skills(admin, member, skills):
@@ -23,10 +23,6 @@ async def demote_self(admin):
 
 async def deactivate_self(admin):
     return await admin.client.post(f"/team/{admin.id}/deactivate")
-
-
-async def close_account(admin):
-    return await admin.client.post("/me/close", json={"password": PASSWORD})
 
 
 async def test_verification_replaces_the_verified_skills(factory, organisation, admin):

@@ -8,13 +8,8 @@ import pytest
 from homerounds.main import create_app
 from homerounds.throttling import limits
 from homerounds.throttling.service import count_attempts
-from tests.accounts.helpers import (
-    INVITEE_EMAIL,
-    SIGN_UP_BODY,
-    create_invite,
-    get_refusal,
-    sign_in,
-)
+from tests.accounts.helpers import INVITEE_EMAIL, SIGN_UP_BODY, create_invite, sign_in
+from tests.responses import get_refusal
 
 
 def create_client(app, address):

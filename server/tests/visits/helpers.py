@@ -86,10 +86,6 @@ async def list_notification_kinds(factory, user):
     return sorted(notification.kind for notification in await list_notifications(factory, user))
 
 
-def get_refusal(response):
-    return response.status_code, response.json()["code"]
-
-
 def get_values(rows, field):
     return [row[field] for row in rows]
 

@@ -7,12 +7,12 @@ from sqlalchemy.exc import IntegrityError
 
 from homerounds.providers.models import ProviderType
 from homerounds.visits.models import Status
+from tests.responses import get_refusal
 from tests.visits.helpers import (
     WINDOW_START,
     build_window,
     create_request,
     create_visit,
-    get_refusal,
     get_request,
     list_notification_kinds,
     post_action,

@@ -8,13 +8,13 @@ from sqlalchemy import event, update
 from homerounds.accounts.models import Organisation, User
 from homerounds.places.service import find_neighbourhood
 from tests.factories import BASE_LNG, START_TIME, get_latitude_at
+from tests.responses import get_refusal
 from tests.visits.helpers import (
     WINDOW_START,
     build_request_body,
     build_window,
     create_request,
     get_monitor,
-    get_refusal,
     get_values,
     list_notification_kinds,
 )

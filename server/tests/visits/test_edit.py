@@ -5,13 +5,13 @@ from sqlalchemy import select, update
 
 from homerounds.visits.models import VisitRequest
 from tests.factories import START_TIME
+from tests.responses import get_refusal
 from tests.visits.helpers import (
     WINDOW_START,
     build_request_body,
     build_window,
     create_request,
     create_visit,
-    get_refusal,
     get_request,
     list_notification_kinds,
 )

@@ -6,12 +6,12 @@ from sqlalchemy import select, update
 from homerounds.accounts.models import Organisation
 from homerounds.visits.models import StatusEvent
 from tests.factories import BASE_LNG, START_TIME, get_latitude_at
+from tests.responses import get_refusal
 from tests.visits.helpers import (
     WINDOW_START,
     build_window,
     create_visit,
     get_monitor,
-    get_refusal,
     get_values,
     parse_time,
     post_action,

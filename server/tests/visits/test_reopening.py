@@ -7,13 +7,13 @@ from sqlalchemy import select, update
 from homerounds.visits import expiry
 from homerounds.visits.expiry import expire_open_requests
 from homerounds.visits.models import VisitRequest
+from tests.responses import get_refusal
 from tests.visits.helpers import (
     WINDOW_END,
     WINDOW_START,
     build_window,
     create_request,
     create_visit,
-    get_refusal,
     get_request,
     get_values,
     list_notification_kinds,

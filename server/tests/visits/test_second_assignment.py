@@ -1,7 +1,8 @@
 """Nothing from an earlier assignment carries over to the next."""
 
 from tests.factories import BASE_LAT, BASE_LNG
-from tests.visits.helpers import create_request, create_visit, get_refusal, get_request, post_action
+from tests.responses import get_refusal
+from tests.visits.helpers import create_request, create_visit, get_request, post_action
 
 
 async def accept_again(owner, provider, request):

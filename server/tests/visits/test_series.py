@@ -4,13 +4,13 @@ from uuid import uuid4
 import pytest
 
 from tests.factories import NEW_YORK
+from tests.responses import get_refusal
 from tests.visits.helpers import (
     WINDOW_START,
     build_request_body,
     build_window,
     create_visit,
     get_monitor,
-    get_refusal,
     get_request,
     get_values,
     list_notifications,

@@ -3,11 +3,11 @@ from datetime import timedelta
 import pytest
 
 from tests.factories import START_TIME
+from tests.responses import get_refusal
 from tests.visits.helpers import (
     STEPS_BY_STATUS,
     create_request,
     create_visit,
-    get_refusal,
     get_request,
     list_notification_kinds,
     parse_time,
