@@ -84,10 +84,10 @@ async def list_entries(
 ) -> AccessLogPage:
     statement = ENTRIES_STATEMENT.where(AccessLogEntry.org_id == org_id)
     searched_numbers = []
-    if match := REQUEST_NUMBER_PATTERN.fullmatch(search_text.strip()):
+    if match := REQUEST_NUMBER_PATTERN.fullmatch(search_text):
         searched_numbers = [int(match[1])]
         statement = statement.where(AccessLogEntry.request_numbers.contains(searched_numbers))
-    elif search_text.strip():
+    elif search_text:
         statement = statement.where(
             await build_person_criterion(session, org_id=org_id, search_text=search_text)
         )

@@ -5,7 +5,7 @@ from homerounds.audit import queries
 from homerounds.audit.schemas import AccessCategory, AccessLogPage
 from homerounds.dependencies import ReadSession
 from homerounds.pagination import Cursor
-from homerounds.team.search import SearchText
+from homerounds.parameters import SearchText
 
 router = APIRouter(tags=["audit"])
 

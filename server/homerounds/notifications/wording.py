@@ -46,7 +46,7 @@ TEXT_BY_KIND = {
     ),
     Kind.RECORD_FULFILLED: NotificationText("Records received", "The provider replied."),
     Kind.RECORD_DECLINED: NotificationText("Records declined", "Open the request to see why."),
-    Kind.VISIT_MISSED: NotificationText("Visit missed", "It was ended as missed."),
+    Kind.VISIT_MISSED: NotificationText("Visit missed", "The visit didn't take place."),
 }
 # Replace the above when a notification covers several visits.
 PLURAL_TEXT_BY_KIND = {

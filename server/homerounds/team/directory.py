@@ -25,8 +25,8 @@ from homerounds.team.search import build_search_criterion
 from homerounds.visits.models import fold_name
 
 SortName = Annotated[str, Field(pattern=NO_NUL_PATTERN)]
-MEMBER_SORT_KEY = TypeAdapter(tuple[TeamSection, SortName, UUID])
-COLLEAGUE_SORT_KEY = TypeAdapter(tuple[SortName, UUID])
+MEMBER_SORT_KEY_TYPE = TypeAdapter(tuple[TeamSection, SortName, UUID])
+COLLEAGUE_SORT_KEY_TYPE = TypeAdapter(tuple[SortName, UUID])
 
 EMPTY_ARRAY = array([], type_=Text)
 HAS_UNVERIFIED_SKILLS = ~ProviderProfile.verified_skills.contains(ProviderProfile.skills)
@@ -88,7 +88,7 @@ async def list_members(
     if section:
         statement = statement.where(SECTION.in_([section.value]))
     if cursor:
-        last_section, last_name, last_id = decode_cursor(cursor, MEMBER_SORT_KEY)
+        last_section, last_name, last_id = decode_cursor(cursor, MEMBER_SORT_KEY_TYPE)
         last_key = (INDEX_BY_SECTION[last_section], last_name, last_id)
         statement = statement.where(tuple_(*sort_key) > last_key)
     rows = (await session.execute(statement)).all()
@@ -138,7 +138,7 @@ async def list_colleagues(
         .limit(PAGE_SIZE + 1)
     )
     if cursor:
-        last_key = decode_cursor(cursor, COLLEAGUE_SORT_KEY)
+        last_key = decode_cursor(cursor, COLLEAGUE_SORT_KEY_TYPE)
         statement = statement.where(tuple_(SORT_NAME, User.id) > last_key)
     rows = (await session.execute(statement)).all()
     items, next_cursor = split_page(rows, lambda row: (row.sort_name, row.id))

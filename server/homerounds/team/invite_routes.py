@@ -13,6 +13,7 @@ from homerounds.audit.models import AccessAction
 from homerounds.audit.service import log_action
 from homerounds.dependencies import Context, Now, ReadSession, Transaction
 from homerounds.pagination import Cursor
+from homerounds.parameters import SearchText
 from homerounds.settings import Settings
 from homerounds.team import invites
 from homerounds.team.bulk_invites import invite_pasted_emails
@@ -25,7 +26,6 @@ from homerounds.team.invite_schemas import (
     SharedInvite,
 )
 from homerounds.team.locks import lock_organisation_as_admin
-from homerounds.team.search import SearchText
 
 router = APIRouter()
 

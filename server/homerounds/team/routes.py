@@ -7,7 +7,7 @@ from homerounds.audit.models import AccessAction
 from homerounds.audit.service import log_action
 from homerounds.dependencies import Now, ReadSession, Transaction
 from homerounds.pagination import Cursor
-from homerounds.parameters import UserId
+from homerounds.parameters import SearchText, UserId
 from homerounds.team import deactivation_routes, directory, invite_routes, permissions
 from homerounds.team.locks import lock_organisation_as_admin
 from homerounds.team.schemas import (
@@ -20,7 +20,6 @@ from homerounds.team.schemas import (
     TeamSection,
     VerifiedSkillsInput,
 )
-from homerounds.team.search import SearchText
 from homerounds.team.skills import replace_skill_list
 
 router = APIRouter(tags=["team"])

@@ -1,22 +1,17 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
 from homerounds.accounts.dependencies import CurrentCaseManager, CurrentProvider, CurrentUser
 from homerounds.audit.models import AccessAction
 from homerounds.audit.service import log_view
 from homerounds.dependencies import Context, Now, ReadSession
 from homerounds.pagination import Cursor
-from homerounds.parameters import RequestId
-from homerounds.schemas import limit_text
+from homerounds.parameters import RequestId, SearchText
 from homerounds.visits import details, monitor, search
 from homerounds.visits.monitor import MonitorFilter, MonitorOwner, MonitorScope
 from homerounds.visits.schemas import EarlierPatientPage, MonitorPage, VisitDetail, VisitPage
 from homerounds.visits.timeliness import MonitorGroup
 
 router = APIRouter()
-
-SearchQuery = Annotated[str, limit_text(120), Query(alias="q")]
 
 
 @router.get("/requests")
@@ -26,7 +21,7 @@ async def list_requests(
     now: Now,
     scope: MonitorScope = MonitorScope.TODAY,
     owner: MonitorOwner = MonitorOwner.MINE,
-    query: SearchQuery = "",
+    query: SearchText = "",
     group: MonitorGroup | None = None,
     cursor: Cursor = None,
 ) -> MonitorPage:
@@ -47,7 +42,7 @@ async def list_assigned_visits(
 
 @router.get("/requests/patients")
 async def list_earlier_patients(
-    caller: CurrentCaseManager, session: ReadSession, now: Now, query: SearchQuery = ""
+    caller: CurrentCaseManager, session: ReadSession, now: Now, query: SearchText = ""
 ) -> EarlierPatientPage:
     """Up to six of the caller's earlier patients whose name contains each word of `q`."""
     patients = await search.list_earlier_patients(session, query=query, caller=caller)
