@@ -1,7 +1,7 @@
 import { joinOrganisation, pressButton, readLinkToken, signUp } from './steps/auth';
 import { getMonitorRow, getTimelineEntries, openRequest } from './steps/monitor';
 import { acceptVisit, checkIn, completeVisit, setUpProfile, startTravel } from './steps/provider';
-import { createRequestInApp } from './steps/requestForm';
+import { createRequestInApp } from './steps/request-form';
 import { addSuggestedSkill, openSkillList, sendInvites, verifySkill } from './steps/team';
 import { createEmail, expect, getMondayTime, test } from './support';
 

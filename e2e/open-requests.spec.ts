@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Place } from '../src/api/generated';
 import { getOpenRequests, openAcceptSheet, openMyVisits } from './steps/provider';
-import { createRequestInApp, LISTED_ADDRESS } from './steps/requestForm';
+import { createRequestInApp, LISTED_ADDRESS } from './steps/request-form';
 import {
   advanceVisit,
   createAgency,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { openRequest } from './steps/monitor';
-import { openNewRequest } from './steps/requestForm';
+import { openNewRequest } from './steps/request-form';
 import {
   advanceVisit,
   createAgency,

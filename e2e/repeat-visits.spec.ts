@@ -1,6 +1,6 @@
 import { openRequest, selectMoreAction } from './steps/monitor';
 import { getOpenRequests, openAcceptSheet, openMyVisits } from './steps/provider';
-import { fillRequestForm, openNewRequest, submitNewRequest } from './steps/requestForm';
+import { fillRequestForm, openNewRequest, submitNewRequest } from './steps/request-form';
 import {
   advanceVisit,
   createAgency,

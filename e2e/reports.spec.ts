@@ -10,7 +10,7 @@ import {
   test,
   type TestUser,
 } from './support';
-import type { TestServer } from './support/testServer';
+import type { TestServer } from './support/test-server';
 
 function getWindow(hour: string) {
   return { windowStart: getMondayTime(`${hour}:00`), windowEnd: getMondayTime(`${hour}:30`) };

@@ -8,7 +8,7 @@ import {
   openNewRequest,
   pickDateTime,
   submitNewRequest,
-} from './steps/requestForm';
+} from './steps/request-form';
 import {
   createAgency,
   createProvider,

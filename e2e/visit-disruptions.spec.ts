@@ -8,7 +8,7 @@ import {
   selectMoreAction,
 } from './steps/monitor';
 import { acceptVisit, getOpenRequests, openMarkMissedSheet, openMyVisits } from './steps/provider';
-import { pickDateTime } from './steps/requestForm';
+import { pickDateTime } from './steps/request-form';
 import {
   advanceVisit,
   createAgency,

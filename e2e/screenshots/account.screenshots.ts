@@ -1,4 +1,4 @@
-import { captureStates, DEMO_PASSWORD, signInAs } from './captureStates';
+import { captureStates, DEMO_PASSWORD, signInAs } from './capture-states';
 import {
   closeSheet,
   failReads,

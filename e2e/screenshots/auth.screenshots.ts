@@ -1,7 +1,7 @@
 import type { CreatedInvite } from '../../src/api/generated';
 import { enterInviteCode, signIn } from '../steps/auth';
 import { createAgency } from '../support';
-import { captureStates, DEMO_PASSWORD, signedOut } from './captureStates';
+import { captureStates, DEMO_PASSWORD, signedOut } from './capture-states';
 import {
   fill,
   goBack,

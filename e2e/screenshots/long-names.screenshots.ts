@@ -1,4 +1,4 @@
-import { captureStates } from './captureStates';
+import { captureStates } from './capture-states';
 import {
   closeSheet,
   goBack,

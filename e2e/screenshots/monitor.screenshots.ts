@@ -1,5 +1,5 @@
 import { selectMoreAction } from '../steps/monitor';
-import { captureStates, signInAs } from './captureStates';
+import { captureStates, signInAs } from './capture-states';
 import {
   closeSheet,
   failReads,

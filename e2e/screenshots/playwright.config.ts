@@ -10,7 +10,7 @@ const VIEWPORTS = [
 export default defineConfig(testConfig, {
   testDir: '.',
   testMatch: '*.screenshots.ts',
-  globalSetup: '../support/globalSetup.ts',
+  globalSetup: '../support/global-setup.ts',
   timeout: 240_000,
   use: { deviceScaleFactor: 2 },
   projects: VIEWPORTS.map((viewport) => ({

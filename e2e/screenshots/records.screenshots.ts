@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 
 import { addPhotos } from '../steps/records';
-import { captureStates, signInAs } from './captureStates';
+import { captureStates, signInAs } from './capture-states';
 import {
   closeSheet,
   failReads,

@@ -1,5 +1,5 @@
-import { fillRequestForm, pickDateTime } from '../steps/requestForm';
-import { captureStates, signInAs } from './captureStates';
+import { fillRequestForm, pickDateTime } from '../steps/request-form';
+import { captureStates, signInAs } from './capture-states';
 import {
   fill,
   goOffline,

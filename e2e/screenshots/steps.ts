@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page, type Route } from '@playwright/test';
 
 import { fillField } from '../steps/auth';
-import type { TestServer } from '../support/testServer';
+import type { TestServer } from '../support/test-server';
 
 export type Step = (page: Page, server: TestServer) => Promise<unknown>;
 

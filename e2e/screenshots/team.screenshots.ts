@@ -1,4 +1,4 @@
-import { captureStates, signInAs } from './captureStates';
+import { captureStates, signInAs } from './capture-states';
 import {
   closeSheet,
   failReads,

@@ -7,8 +7,8 @@ import {
   getCoordinatesAt,
   getMondayTime,
 } from '../support';
-import type { TestServer } from '../support/testServer';
-import type { UserFactory } from './captureStates';
+import type { TestServer } from '../support/test-server';
+import type { UserFactory } from './capture-states';
 
 /** 60 characters each. */
 export const LONG_PATIENT_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Torre';

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { PASSWORD } from '../support';
-import type { TestServer } from '../support/testServer';
+import type { TestServer } from '../support/test-server';
 
 const LINK_TOKEN_PATTERN = /#([0-9a-f]{32})/;
 

@@ -9,11 +9,11 @@ import type {
   VisitDetail,
   RequestInput,
 } from '../../src/api/generated';
-import { type ApiClient, createApiClient } from './apiClient';
+import { type ApiClient, createApiClient } from './api-client';
 import { getMondayTime, TIMEZONE } from './time';
 
 export const PASSWORD = 'correct horse battery';
-export const SKILLS = ['Wound care', 'IV therapy', 'Catheter care'];
+const SKILLS = ['Wound care', 'IV therapy', 'Catheter care'];
 
 const BASE = { lat: 38.9, lng: -77.03 };
 const KM_PER_DEGREE_OF_LATITUDE = 111.195;

@@ -1,9 +1,9 @@
 import { type BrowserContext, expect, type Page, test as baseTest } from '@playwright/test';
 
 import type { Account } from '../../src/api/generated';
-import { startApiProcess } from './apiProcess';
+import { startApiProcess } from './api-process';
 import type { TestUser } from './factories';
-import { createTestServer, type TestServer } from './testServer';
+import { createTestServer, type TestServer } from './test-server';
 import { START_TIME } from './time';
 
 interface TestFixtures {

@@ -20,7 +20,7 @@ export async function pickDateTime(page: Page, label: string, value: string): Pr
   await page.getByRole('button', { name: 'Done' }).click();
 }
 
-export async function chooseAddress(page: Page, address: string): Promise<void> {
+async function chooseAddress(page: Page, address: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Address' }).fill(address);
   const houseNumber = address.split(' ')[0];
   await page
@@ -29,7 +29,7 @@ export async function chooseAddress(page: Page, address: string): Promise<void> 
     .click();
 }
 
-export async function chooseSkills(page: Page, skills: string[]): Promise<void> {
+async function chooseSkills(page: Page, skills: string[]): Promise<void> {
   await page.getByTestId('Required skills').click();
   for (const skill of skills) {
     await page.getByRole('option', { name: skill }).click();

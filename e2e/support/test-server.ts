@@ -1,7 +1,7 @@
-import { createApiClient } from './apiClient';
-import type { ApiProcess } from './apiProcess';
+import { createApiClient } from './api-client';
+import type { ApiProcess } from './api-process';
 
-export interface Mail {
+interface Mail {
   recipient: string;
   subject: string;
   text: string;

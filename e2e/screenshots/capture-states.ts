@@ -3,7 +3,7 @@ import { basename, join } from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { expect, getMondayTime, signInUser, test as baseTest, type TestUser } from '../support';
-import type { TestServer } from '../support/testServer';
+import type { TestServer } from '../support/test-server';
 import type { Step } from './steps';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
