@@ -3,9 +3,9 @@ import { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from '
 import type { ErrorResponse } from '../../src/api';
 
 /** A method and a path with `:name` parameters, such as `POST /requests/:id/accept`. */
-export type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
+type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 
-export interface ReceivedRequest<Body = unknown> {
+interface ReceivedRequest<Body = unknown> {
   route: Route;
   pathParams: Record<string, string>;
   query: Record<string, unknown>;

@@ -1,6 +1,6 @@
 import type { LiveMessage } from '../../src/api';
 
-export class FakeSocket {
+class FakeSocket {
   onopen: (() => void) | null = null;
   onmessage: ((event: { data: string }) => void) | null = null;
   onclose: ((event: { code: number }) => void) | null = null;

@@ -14,7 +14,7 @@ import { InMemoryApi } from '../InMemoryApi';
 import { storeSession } from '../storeSession';
 import { flushPromises } from './store';
 
-export interface RenderOptions {
+interface RenderOptions {
   api?: InMemoryApi;
   /** Pass an earlier render's services, with `isSignedIn: false`, to relaunch on the same device. */
   services?: FakeServices;
@@ -53,6 +53,15 @@ export function renderApp(options: RenderOptions = {}): Promise<RenderedApp> {
   return launch((services) => <App services={services} />, options);
 }
 
+export function navigateTo<Name extends RouteName>(
+  name: Name,
+  params: RootParamList[Name],
+): Promise<void> {
+  return actAndSettle(() =>
+    navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, params } }),
+  );
+}
+
 /** Launches the app and opens a screen on top of the first one. */
 export async function renderScreen<Name extends RouteName>(
   name: Name,
@@ -60,7 +69,7 @@ export async function renderScreen<Name extends RouteName>(
   options: RenderOptions = {},
 ): Promise<RenderedApp> {
   const renderedApp = await renderApp(options);
-  await actAndSettle(() => navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, params } }));
+  await navigateTo(name, params);
   return renderedApp;
 }
 

@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 const MAX_COUNT = 99;
 const TRACK_INSET = 3;
 
-export type Segment<Value> = Option<Value> & { count?: number };
+type Segment<Value> = Option<Value> & { count?: number };
 
 type SegmentedSwitchProps<Value> = {
   segments: readonly Segment<Value>[];

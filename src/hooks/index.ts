@@ -8,6 +8,6 @@ export { useNow } from './useNow';
 export { type PagedQueryState, usePagedQuery } from './usePagedQuery';
 export { usePrefetchQueries } from './usePrefetchQueries';
 export type { QueryState } from './useQueryState';
-export { type Session, useSession } from './useSession';
+export { useSession } from './useSession';
 export { type Submission, useSubmit } from './useSubmit';
 export { useTimeContext } from './useTimeContext';

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { Account } from '../api';
 import { selectAccount, useAppSelector } from '../store';
 
-export interface Session extends Account {
+interface Session extends Account {
   /** The organisation's IANA timezone, in which every time is shown and picked. */
   timezone: string;
 }

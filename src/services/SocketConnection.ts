@@ -5,7 +5,7 @@ import type { LiveConnection, LiveSession } from './types';
 /** The server sends a heartbeat after 20 s of silence. */
 export const HEARTBEAT_TIMEOUT_MS = 45_000;
 export const MIN_RECONNECT_DELAY_MS = 1_000;
-export const MAX_RECONNECT_DELAY_MS = 30_000;
+const MAX_RECONNECT_DELAY_MS = 30_000;
 
 const END_REASON_BY_CLOSE_CODE: Partial<Record<number, SessionEndReason>> = {
   4401: 'expired',

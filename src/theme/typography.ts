@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 /** One family per weight, because Android ignores `fontWeight` for fonts loaded from assets. */
-export const fontFamilies = {
+const fontFamilies = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
   semibold: 'Inter-SemiBold',

@@ -9,7 +9,7 @@ import type {
   RequestCandidates,
   VisitDetail,
 } from '../../../src/api';
-import { RefusalError } from '../Router';
+import { getById } from '../getById';
 import type { RegisterRoutes } from '../SessionRouter';
 
 interface ManagerData {
@@ -67,27 +67,23 @@ export const registerManagerRoutes: RegisterRoutes<ManagerData> = (router) => {
     colleagues: [],
   };
 
-  function getRequest(requestId: string | undefined): VisitDetail {
-    const request = data.requests.find(({ id }) => id === requestId);
-    if (request === undefined) {
-      throw new RefusalError(404, { code: 'not_found', message: 'That request was not found.' });
-    }
-    return request;
-  }
-
   router.on<MonitorPage>('GET /requests', ({ query }) => buildMonitorPage(data, query));
-  router.on<VisitDetail>('GET /requests/:id', ({ pathParams }) => getRequest(pathParams.id));
+  router.on<VisitDetail>('GET /requests/:id', ({ pathParams }) =>
+    getById(data.requests, pathParams.id),
+  );
   router.on<VisitDetail>('POST /requests/:id/cancel', ({ pathParams }) =>
-    Object.assign(getRequest(pathParams.id), {
+    Object.assign(getById(data.requests, pathParams.id), {
       status: 'cancelled',
       timeliness: null,
       allowedActions: [],
       canEdit: false,
     }),
   );
-  router.on('POST /requests/:id/release', ({ pathParams }) => getRequest(pathParams.id));
+  router.on('POST /requests/:id/release', ({ pathParams }) =>
+    getById(data.requests, pathParams.id),
+  );
   router.on('POST /requests/:id/cancel-series', ({ pathParams }) => ({
-    cancelledCount: getRequest(pathParams.id).series?.remainingCount,
+    cancelledCount: getById(data.requests, pathParams.id).series?.remainingCount,
   }));
   router.on('POST /requests/:id/transfer', () => undefined);
   router.on<RequestCandidates>('GET /requests/:id/candidates', () => data.candidates);

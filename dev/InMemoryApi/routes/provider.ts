@@ -21,6 +21,7 @@ import {
   createTimeOff,
   createTravelFeasibility,
 } from '../fixtures/provider';
+import { getById } from '../getById';
 import { RefusalError } from '../Router';
 import type { RegisterRoutes, SessionRouter } from '../SessionRouter';
 
@@ -41,14 +42,6 @@ const STATUSES_BY_STEP: Record<string, Status> = {
   'mark-missed': 'cancelled',
 };
 const ASSIGNED_STATUSES: Status[] = ['accepted', 'en_route', 'checked_in'];
-
-function getById<Item extends { id: string }>(items: Item[], id: string | undefined): Item {
-  const item = items.find((candidate) => candidate.id === id);
-  if (item === undefined) {
-    throw new RefusalError(404, { code: 'not_found', message: 'That request was not found.' });
-  }
-  return item;
-}
 
 function registerOpenRequestRoutes(router: SessionRouter, data: ProviderData): void {
   router.on<OpenRequestPage>('GET /requests/open', () => ({

@@ -7,7 +7,7 @@ import type {
   RecordReplyInput,
 } from '../../../src/api';
 import { createRecord } from '../fixtures/records';
-import { RefusalError } from '../Router';
+import { getById } from '../getById';
 import type { RegisterRoutes } from '../SessionRouter';
 
 interface RecordsData {
@@ -23,14 +23,6 @@ export const registerRecordsRoutes: RegisterRoutes<RecordsData> = (router) => {
   const data: RecordsData = { records: [] };
   let uploadCount = 0;
 
-  function getRecord(recordId: string | undefined): RecordDetailRead {
-    const record = data.records.find(({ id }) => id === recordId);
-    if (record === undefined) {
-      throw new RefusalError(404, { code: 'not_found', message: 'Record request not found.' });
-    }
-    return record;
-  }
-
   router.on<RecordPage>('GET /records', ({ query }) => ({
     items: data.records.filter(({ status }) => status === (query.status ?? status)),
     nextCursor: null,
@@ -39,14 +31,14 @@ export const registerRecordsRoutes: RegisterRoutes<RecordsData> = (router) => {
     pendingCount: data.records.filter(({ status }) => status === 'pending').length,
     overdueCount: data.records.filter(({ isOverdue }) => isOverdue).length,
   }));
-  router.on('GET /records/:id', ({ pathParams }) => getRecord(pathParams.id));
+  router.on('GET /records/:id', ({ pathParams }) => getById(data.records, pathParams.id));
   router.on<RecordDetailRead, RecordInput>('POST /records', ({ body }) => {
     const record = createRecord({ ...body, id: `record-${data.records.length + 1}` });
     data.records.push(record);
     return record;
   });
   router.on<RecordDetailRead, RecordReplyInput>('POST /records/:id/reply', ({ pathParams, body }) =>
-    Object.assign(getRecord(pathParams.id), {
+    Object.assign(getById(data.records, pathParams.id), {
       status: 'fulfilled',
       replyText: body.replyText || null,
     }),
@@ -54,15 +46,18 @@ export const registerRecordsRoutes: RegisterRoutes<RecordsData> = (router) => {
   router.on<RecordDetailRead, RecordDeclineInput>(
     'POST /records/:id/decline',
     ({ pathParams, body }) =>
-      Object.assign(getRecord(pathParams.id), { status: 'declined', declineReason: body.reason }),
+      Object.assign(getById(data.records, pathParams.id), {
+        status: 'declined',
+        declineReason: body.reason,
+      }),
   );
   router.on('POST /records/:id/attachments', ({ pathParams }) => {
-    const record = getRecord(pathParams.id);
+    const record = getById(data.records, pathParams.id);
     uploadCount += 1;
     return setAttachments(record, [...record.attachmentIds, `attachment-${uploadCount}`]);
   });
   router.on('DELETE /records/:id/attachments/:attachmentId', ({ pathParams }) => {
-    const record = getRecord(pathParams.id);
+    const record = getById(data.records, pathParams.id);
     return setAttachments(
       record,
       record.attachmentIds.filter((id) => id !== pathParams.attachmentId),

@@ -13,7 +13,7 @@ export interface TeamGroup {
   totalCount: number;
 }
 
-export interface TeamOverview {
+interface TeamOverview {
   groups: TeamGroup[];
   memberCount: number;
 }

@@ -21,7 +21,7 @@ export const invitesSchema = z.object({
   role: z.enum(INVITE_ROLES),
 });
 
-export type InviteValues = z.infer<typeof invitesSchema>;
+type InviteValues = z.infer<typeof invitesSchema>;
 
 /** One address replaces its earlier invite, which corrects a role. A pasted list skips those already invited. */
 export function useSendInvites(): (values: InviteValues) => Promise<BulkInviteResult[]> {

@@ -16,7 +16,7 @@ import {
 /** The fields that a Monitor row and a request's detail have in common. */
 type VisitProgress = Omit<MonitorRow, 'group' | 'patientInitials' | 'ownerName'>;
 
-export interface EtaStatus {
+interface EtaStatus {
   text: string;
   /** Undefined when nothing needs attention. */
   tone: Tone | undefined;

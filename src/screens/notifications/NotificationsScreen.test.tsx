@@ -7,7 +7,7 @@ import {
   createRequestDetail,
 } from '../../../dev/InMemoryApi/fixtures/manager';
 import { createNotification } from '../../../dev/InMemoryApi/fixtures/notifications';
-import { renderApp, renderScreen, setOnline } from '../../../dev/jest/render';
+import { navigateTo, relaunchOffline, renderApp, renderScreen } from '../../../dev/jest/render';
 import type { NotificationItem } from '../../api';
 import { navigationRef } from '../../navigation';
 
@@ -69,10 +69,9 @@ it('loads the next page at the end of the list', async () => {
 it('opens offline after a cold start, without an earlier visit', async () => {
   const app = await renderApp({ api: createApi([createNotification()]) });
   await screen.findByRole('button', { name: 'Notifications, 1 unread' });
-  await setOnline(app, false);
-  screen.unmount();
+  await relaunchOffline(app);
 
-  await renderScreen('Notifications', undefined, { ...app, isSignedIn: false });
+  await navigateTo('Notifications', undefined);
 
   expect(await screen.findByText('Provider withdrew')).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ import { type AppThunk, selectAccount } from '../../store';
 const OFFER_KINDS: NotificationKind[] = ['request_offered', 'request_offered_directly'];
 const FETCH_ONCE = { subscribe: false, forceRefetch: true };
 
-export interface NotificationTarget {
+interface NotificationTarget {
   action: NavigationAction;
   /** True when the subject should have opened, but the user has lost access to it. */
   isSubjectUnavailable: boolean;

@@ -2,7 +2,7 @@ import type { DailyPunctuality } from '../../api';
 import { i18next } from '../../localization';
 import { formatDuration } from '../../utils';
 
-export type PunctualityCounts = Pick<DailyPunctuality, 'onTimeCount' | 'lateCount'>;
+type PunctualityCounts = Pick<DailyPunctuality, 'onTimeCount' | 'lateCount'>;
 
 /** Rounds to a whole percentage, but gives 0 and 100 only for exactly none and all. */
 export function toPercentage(rate: number): number {

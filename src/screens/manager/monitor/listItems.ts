@@ -11,7 +11,7 @@ const GROUP_ORDER: MonitorGroup[] = [
 ];
 
 /** The most rows that a group shows when another group follows it. */
-export const GROUP_PREVIEW_ROW_COUNT = 5;
+const GROUP_PREVIEW_ROW_COUNT = 5;
 
 export type ListItem =
   | { type: 'heading' | 'showAll'; group: MonitorGroup; count: number }

@@ -4,7 +4,13 @@ import { createAssignedRequestDetail } from '../../../../dev/InMemoryApi/fixture
 import { createTimeOff } from '../../../../dev/InMemoryApi/fixtures/provider';
 import { pressButton } from '../../../../dev/jest/interactions';
 import { createProviderApi } from '../../../../dev/jest/provider';
-import { pickDateTime, renderApp, renderScreen, setOnline } from '../../../../dev/jest/render';
+import {
+  navigateTo,
+  pickDateTime,
+  relaunchOffline,
+  renderApp,
+  renderScreen,
+} from '../../../../dev/jest/render';
 
 function renderTimeOff(data) {
   return renderScreen('TimeOff', undefined, { api: createProviderApi(data) });
@@ -53,10 +59,9 @@ describe('Time off', () => {
   it('opens offline after a cold start, without having been opened before', async () => {
     const app = await renderApp({ api: createProviderApi({ timeOff: [createTimeOff()] }) });
     await screen.findByText('No matching requests');
-    await setOnline(app, false);
-    screen.unmount();
+    await relaunchOffline(app);
 
-    await renderScreen('TimeOff', undefined, { ...app, isSignedIn: false });
+    await navigateTo('TimeOff', undefined);
 
     expect(await screen.findByText('5 days')).toBeOnTheScreen();
   });

@@ -4,7 +4,13 @@ import { InMemoryApi } from '../../../../dev/InMemoryApi';
 import { createProviderAccount } from '../../../../dev/InMemoryApi/fixtures/accounts';
 import { createRecord } from '../../../../dev/InMemoryApi/fixtures/records';
 import { pressButton } from '../../../../dev/jest/interactions';
-import { type RenderedApp, renderScreen, setOnline } from '../../../../dev/jest/render';
+import {
+  navigateTo,
+  relaunchOffline,
+  type RenderedApp,
+  renderScreen,
+  setOnline,
+} from '../../../../dev/jest/render';
 import type { PickedPhoto } from '../../../services';
 
 const UPLOAD_ROUTE = 'POST /records/:id/attachments';
@@ -66,15 +72,19 @@ describe('the reply', () => {
     expect(screen.getByLabelText('Your reply')).toHaveDisplayValue('BP 128/82 Healing well.');
   });
 
-  it('survives a restart without a network, and cannot be sent', async () => {
+  it('survives a restart without a network', async () => {
     const app = await renderReplyForm();
     fireEvent.changeText(screen.getByLabelText('Your reply'), 'BP 128/82');
-    await setOnline(app, false);
-    screen.unmount();
+    await relaunchOffline(app);
 
-    await renderScreen('RecordDetail', { recordId: 'record-1' }, { ...app, isSignedIn: false });
+    await navigateTo('RecordDetail', { recordId: 'record-1' });
 
     expect(await screen.findByDisplayValue('BP 128/82')).toBeOnTheScreen();
+  });
+
+  it('cannot be sent offline', async () => {
+    await setOnline(await renderReplyForm(), false);
+
     await waitFor(() => expect(screen.getByRole('button', { name: 'Send reply' })).toBeDisabled());
   });
 });

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { InMemoryApi } from '../../../../dev/InMemoryApi';
 import { createProviderAccount } from '../../../../dev/InMemoryApi/fixtures/accounts';
 import { createRecord } from '../../../../dev/InMemoryApi/fixtures/records';
-import { renderApp, renderScreen, setOnline } from '../../../../dev/jest/render';
+import { navigateTo, relaunchOffline, renderApp, renderScreen } from '../../../../dev/jest/render';
 
 function createApi(api = new InMemoryApi()) {
   api.recordsData.records = [
@@ -48,12 +48,11 @@ it('says so when a filter matches nothing', async () => {
   expect(await screen.findByText('Nothing has been fulfilled')).toBeOnTheScreen();
 });
 
-it('opens and filters offline after a cold start, without an earlier visit', async () => {
+it('filters offline after a cold start, without an earlier visit', async () => {
   const app = await renderApp({ api: createApi(new InMemoryApi(createProviderAccount())) });
   await screen.findByRole('tab', { name: /Records.*2/ });
-  await setOnline(app, false);
-  screen.unmount();
-  await renderScreen('Home', { list: 'records' }, { ...app, isSignedIn: false });
+  await relaunchOffline(app);
+  await navigateTo('Home', { list: 'records' });
   await screen.findByText(/^Offline — last updated/);
 
   fireEvent.press(screen.getByRole('radio', { name: 'Declined' }));
