@@ -34,6 +34,15 @@ describe('SkillListScreen', () => {
     expect(screen.queryByRole('button', { name: 'Add Wound care' })).toBeNull();
   });
 
+  it('asks before leaving with a typed skill that is not added', async () => {
+    await renderSkillList();
+    await fillFields({ 'New skill': 'Ostomy care' });
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /^Discard/ })).toBeOnTheScreen();
+  });
+
   it('sends a rename with the list that was edited', async () => {
     const { api } = await renderSkillList();
     await pressButton('Rename Wound care');

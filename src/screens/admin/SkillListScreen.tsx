@@ -18,7 +18,7 @@ import {
   ScreenHeader,
   Section,
 } from '../../components';
-import { useFormSubmit } from '../../hooks';
+import { useDiscardGuard, useFormSubmit } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
 import { spacing } from '../../theme';
 import { joinDetails } from '../../utils';
@@ -34,6 +34,7 @@ export function SkillListScreen({ navigation }: ScreenProps<'SkillList'>) {
   const [skillToRename, setSkillToRename] = useState<string | null>(null);
   const [skillToRemove, setSkillToRemove] = useState<string | null>(null);
   const form = useForm({ resolver: zodResolver(skillFormSchema), defaultValues: { skills: '' } });
+  const { discardSheet } = useDiscardGuard(form.formState.isDirty);
   const { submit, isSubmitting, isDisabled } = useFormSubmit(
     form,
     (values) => addSkill(values.skills),
@@ -101,6 +102,7 @@ export function SkillListScreen({ navigation }: ScreenProps<'SkillList'>) {
       {skillToRemove !== null && (
         <RemoveSkillSheet skill={skillToRemove} onClose={() => setSkillToRemove(null)} />
       )}
+      {discardSheet}
     </FormScreen>
   );
 }

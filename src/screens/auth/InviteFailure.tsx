@@ -1,3 +1,4 @@
+import { HttpStatusCode } from 'axios';
 import MailX from 'lucide-react-native/icons/mail-x';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,11 @@ import { Button, EmptyState, ErrorState } from '../../components';
 import { useAppNavigation } from '../../navigation';
 import { selectAccount, useAppSelector } from '../../store';
 
-const UNUSABLE_INVITE_STATUSES = [404, 409, 422];
+const UNUSABLE_INVITE_STATUSES: number[] = [
+  HttpStatusCode.NotFound,
+  HttpStatusCode.Conflict,
+  HttpStatusCode.UnprocessableContent,
+];
 
 type InviteFailureProps = {
   error: ApiError;

@@ -1,9 +1,10 @@
+import { HttpStatusCode } from 'axios';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api } from '../../../api';
+import { api, hasErrorStatus } from '../../../api';
 import {
   Button,
   EmptyState,
@@ -26,8 +27,6 @@ import { Timeline } from './Timeline';
 import { type SheetName, useRequestActions } from './useRequestActions';
 import { VisitRecords } from './VisitRecords';
 
-const NOT_FOUND_STATUS = 404;
-
 export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
   // A notification can open another request in this screen, which must not inherit an open sheet.
   return <RequestDetail key={route.params.requestId} requestId={route.params.requestId} />;
@@ -42,7 +41,6 @@ function RequestDetail({ requestId }: RequestDetailProps) {
   const { data: request, error } = query;
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const { footerActions, moreActions } = useRequestActions(request, setSheetName);
-  const isNotFound = error?.kind === 'refused' && error.status === NOT_FOUND_STATUS;
 
   const header = (
     <ScreenHeader
@@ -62,7 +60,7 @@ function RequestDetail({ requestId }: RequestDetailProps) {
     />
   );
 
-  if (isNotFound) {
+  if (hasErrorStatus(error, HttpStatusCode.NotFound)) {
     return (
       <Screen header={header}>
         <ScrollContent>
