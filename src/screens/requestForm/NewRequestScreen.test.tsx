@@ -42,6 +42,20 @@ describe('New Request', () => {
     expect(await screen.findByRole('radio', { name: 'Week', checked: true })).toBeOnTheScreen();
   });
 
+  it('lets a copied skill that has left the skill list be removed', async () => {
+    const { api } = await renderFilledForm(
+      createApiWithRequest({ requiredSkills: ['Wound care', 'Old skill'] }),
+    );
+    fireEvent.press(screen.getByText('Old skill'));
+
+    await pressButton('Create request');
+
+    await screen.findByText(/Request #1042 created/);
+    expect(api.getRequests('POST /requests')[0]?.body).toMatchObject({
+      requiredSkills: ['Wound care'],
+    });
+  });
+
   it('sends a typed visit length', async () => {
     const { api } = await renderFilledForm();
     fireEvent.press(screen.getByRole('radio', { name: 'Other' }));
