@@ -8,7 +8,7 @@ import {
   test,
 } from './support';
 
-const OFFLINE_BANNER = /^Offline — last updated 7:0\d AM$/;
+const OFFLINE_BANNER = /^Offline — last updated 07:0\d$/;
 
 test('Acceptance check 6: an accepted visit that is not en route 25 minutes before its window is at risk', async ({
   server,

@@ -56,7 +56,7 @@ describe('useCachedQuery with QueryView', () => {
   it('shows the stored response and its server time after an offline cold start', async () => {
     await relaunchOffline(await renderLoaded());
 
-    expect(await screen.findByText(/^Offline — last updated .*9:00 AM$/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Offline — last updated .*09:00$/)).toBeOnTheScreen();
     expect(screen.getByText('Lakeside Home Health')).toBeOnTheScreen();
   });
 
@@ -72,7 +72,7 @@ describe('useCachedQuery with QueryView', () => {
 
     await advancePollingInterval();
 
-    expect(await screen.findByText('Couldn’t refresh. Last updated 9:00 AM.')).toBeOnTheScreen();
+    expect(await screen.findByText('Couldn’t refresh. Last updated 09:00.')).toBeOnTheScreen();
     expect(screen.getByText('Lakeside Home Health')).toBeOnTheScreen();
   });
 

@@ -9,6 +9,7 @@ import {
   formatTime,
   formatTimestamp,
   formatTimezone,
+  formatUpdateTime,
   formatWindow,
 } from './time';
 
@@ -69,6 +70,15 @@ describe('formatTimestamp', () => {
 
   it('includes the date for another day', () => {
     expect(formatTimestamp('2027-01-08T20:06:00Z', context)).toBe('Jan 8, 3:06 PM');
+  });
+});
+
+describe('formatUpdateTime', () => {
+  it.each([
+    ['2027-01-11T12:28:00Z', '07:28'],
+    ['2027-01-08T20:06:00Z', 'Jan 8, 15:06'],
+  ])('shows %s as %s', (instant, expected) => {
+    expect(formatUpdateTime(instant, context)).toBe(expected);
   });
 });
 

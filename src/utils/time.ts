@@ -86,10 +86,19 @@ export function formatDateTime(instant: Instant, context: TimeContext): string {
   return `${formatRelativeDay(instant, context)}, ${formatTime(instant, context)}`;
 }
 
+function prefixOtherDay(time: string, instant: Instant, context: TimeContext): string {
+  return getDayOffset(instant, context) === 0 ? time : `${formatDate(instant, context)}, ${time}`;
+}
+
 /** "7:28 AM" today, otherwise "Jan 8, 3:06 PM" */
 export function formatTimestamp(instant: Instant, context: TimeContext): string {
-  const time = formatTime(instant, context);
-  return getDayOffset(instant, context) === 0 ? time : `${formatDate(instant, context)}, ${time}`;
+  return prefixOtherDay(formatTime(instant, context), instant, context);
+}
+
+/** "07:28" today, otherwise "Jan 8, 15:06" */
+export function formatUpdateTime(instant: Instant, context: TimeContext): string {
+  const time = toZonedDateTime(instant, context.timezone).toFormat('HH:mm');
+  return prefixOtherDay(time, instant, context);
 }
 
 function formatRange(

@@ -13,7 +13,7 @@ import {
 } from '../../components';
 import { type QueryState, useIsOnline, useTimeContext } from '../../hooks';
 import { sizes, spacing, tones } from '../../theme';
-import { formatTimestamp } from '../../utils';
+import { formatUpdateTime } from '../../utils';
 import { TimezoneNote } from './TimezoneNote';
 
 type StaleDataBannerProps = { query: QueryState<unknown> };
@@ -23,7 +23,7 @@ function StaleDataBanner({ query }: StaleDataBannerProps) {
   const { t } = useTranslation(['shell', 'common']);
   const isOnline = useIsOnline();
   const timeContext = useTimeContext();
-  const time = query.updatedAt && formatTimestamp(query.updatedAt, timeContext);
+  const time = query.updatedAt && formatUpdateTime(query.updatedAt, timeContext);
 
   if (!isOnline) {
     return <OfflineBanner lastUpdatedTime={time} />;
