@@ -3,7 +3,7 @@ import { defineConfig } from 'vite';
 const SOURCE_EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 // Libraries ship their browser implementation as `*.web.js`.
 const extensions = [
-  ...SOURCE_EXTENSIONS.map(extension => `.web${extension}`),
+  ...SOURCE_EXTENSIONS.map((extension) => `.web${extension}`),
   ...SOURCE_EXTENSIONS,
   '.json',
 ];

@@ -13,9 +13,7 @@ describe('localization', () => {
       defaultValue_other: '{{count}} visits',
     };
 
-    const labels = [0, 1, 2].map(count =>
-      i18next.t('visitCount', { ...options, count }),
-    );
+    const labels = [0, 1, 2].map((count) => i18next.t('visitCount', { ...options, count }));
 
     expect(labels).toEqual(['0 visits', '1 visit', '2 visits']);
   });
