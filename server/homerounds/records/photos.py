@@ -17,6 +17,8 @@ MAX_PHOTO_MEGABYTES = 5
 MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024
 MAX_PHOTO_MEGAPIXELS = 25
 MAX_STORED_EDGE_PIXELS = 2560
+# About what the app itself uploads.
+MIN_DECODED_EDGE_PIXELS = 2000
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP", "HEIF"]
 JPEG_QUALITY = 88
 
@@ -73,11 +75,15 @@ def encode_upload(file: UploadFile) -> EncodedPhoto:
 
 
 def encode_jpeg(image: Image.Image) -> bytes:
+    # A JPEG can be decoded at a fraction of its size, and so in a fraction of the memory.
+    divisor = max(1, max(image.size) // MIN_DECODED_EDGE_PIXELS)
+    image.draft(None, (max(1, image.width // divisor), max(1, image.height // divisor)))
     if image.mode == "I;16":
         # Conversion to 8 bits clips values instead of scaling them.
         image = image.point(lambda value: value / 256).convert("L")
     image.thumbnail((MAX_STORED_EDGE_PIXELS, MAX_STORED_EDGE_PIXELS))
-    upright_image = ImageOps.exif_transpose(image).convert("RGBA")
+    ImageOps.exif_transpose(image, in_place=True)
+    upright_image = image.convert("RGBA")
     # A new image carries no metadata, and gives transparent pixels a background.
     flattened_image = Image.new("RGB", upright_image.size, "white")
     flattened_image.paste(upright_image, mask=upright_image)

@@ -45,6 +45,22 @@ async def test_photo_is_stored_upright(nurse, record_url, image_format):
     assert Image.open(BytesIO(content)).size == (20, 40)
 
 
+@pytest.mark.parametrize(
+    ("size", "expected_size"),
+    [
+        ((2048, 1536), (2048, 1536)),
+        ((3000, 1500), (2560, 1280)),
+        ((4032, 3024), (2016, 1512)),
+    ],
+)
+async def test_large_photo_is_reduced_to_between_2000_and_2560_pixels(
+    nurse, record_url, size, expected_size
+):
+    content = await upload_and_download(nurse, record_url, create_photo(size=size))
+
+    assert Image.open(BytesIO(content)).size == expected_size
+
+
 async def test_photo_is_stored_without_metadata(nurse, record_url):
     exif = Image.Exif()
     exif[ExifTags.Base.ImageDescription] = "MARKER"
