@@ -6,12 +6,14 @@ from hashlib import sha256
 from uuid import UUID
 
 from pydantic_core import to_json
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from homerounds.accounts.models import User
 from homerounds.accounts.sessions import Caller
 from homerounds.audit.models import AccessAction, AccessLogEntry
+from homerounds.visits.models import VisitRequest
 
 DEDUPLICATION_INTERVAL_SECONDS = 3600
 
@@ -46,6 +48,27 @@ async def log_action(
             "detail": detail,
             "deduplication_key": deduplication_key,
         },
+    )
+
+
+async def log_bulk_action(
+    session: AsyncSession,
+    *,
+    actor: Caller,
+    action: AccessAction,
+    requests_filter: ColumnElement[bool],
+    now: datetime,
+) -> None:
+    """Log every request that `requests_filter` matches, without loading their numbers."""
+    numbers = select(VisitRequest.number).where(requests_filter).order_by(VisitRequest.number)
+    await session.execute(
+        INSERT_STATEMENT.values(
+            org_id=actor.org_id,
+            actor_id=actor.id,
+            action=action,
+            at=now,
+            request_numbers=func.array(numbers.scalar_subquery()),
+        )
     )
 
 

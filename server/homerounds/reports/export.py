@@ -23,7 +23,7 @@ from sqlalchemy.orm import aliased
 from homerounds.accounts.models import Organisation, User
 from homerounds.accounts.sessions import Caller
 from homerounds.audit.models import AccessAction
-from homerounds.audit.service import log_action
+from homerounds.audit.service import log_bulk_action
 from homerounds.database import Database
 from homerounds.reports.period import build_report_scope
 from homerounds.reports.service import IS_MISSED
@@ -103,11 +103,9 @@ EXPORT_STATEMENT: Select[*tuple[object, ...]] = (
 async def log_export(
     session: AsyncSession, *, caller: Caller, dates: list[date], now: datetime
 ) -> None:
-    numbers = await session.scalars(
-        select(VisitRequest.number).where(build_report_scope(caller=caller, dates=dates))
-    )
-    await log_action(
-        session, actor=caller, action=AccessAction.VISITS_EXPORTED, request_numbers=numbers, now=now
+    scope = build_report_scope(caller=caller, dates=dates)
+    await log_bulk_action(
+        session, actor=caller, action=AccessAction.VISITS_EXPORTED, requests_filter=scope, now=now
     )
 
 
@@ -120,11 +118,12 @@ async def stream_export(
     statement = scoped_statement
     while True:
         async with database.open_read_session() as session:
-            rows = (await session.execute(statement, {"now": now})).mappings().all()
-        yield format_rows((row.values() for row in rows), caller.timezone)
+            rows = (await session.execute(statement, {"now": now})).all()
+        yield format_rows(rows, caller.timezone)
         if len(rows) < BATCH_SIZE:
             return
+        last_row = rows[-1]._mapping
         statement = scoped_statement.where(
             tuple_(VisitRequest.window_start, VisitRequest.number)
-            > (rows[-1]["Arrive from"], rows[-1]["Request"])
+            > (last_row["Arrive from"], last_row["Request"])
         )

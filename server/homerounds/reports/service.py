@@ -1,6 +1,9 @@
 import asyncio
+from bisect import bisect_right
 from dataclasses import astuple, dataclass
 from datetime import date, datetime
+from itertools import accumulate
+from statistics import fmean
 
 from sqlalchemy import ColumnElement, DateTime, Double, func, literal, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -24,9 +27,10 @@ LATE_COUNT = func.count().filter(HAS_PROVIDER, IS_LATE).label("late_count")
 FILLED_COUNT = func.count().filter(HAS_STARTED, or_(HAS_PROVIDER, IS_MISSED))
 UNFILLED_COUNT = func.count().filter(HAS_STARTED, has_status(Status.OPEN, Status.EXPIRED))
 MISSED_COUNT = func.count().filter(IS_MISSED)
-MEDIAN_ACCEPT_SECONDS = func.percentile_cont(0.5).within_group(
-    func.date_part("epoch", VisitRequest.accepted_at - VisitRequest.created_at, type_=Double)
+ACCEPT_SECONDS = func.date_part(
+    "epoch", VisitRequest.accepted_at - VisitRequest.created_at, type_=Double
 )
+ACCEPT_MINUTES = func.floor(ACCEPT_SECONDS / 60, type_=Double).label("accept_minutes")
 
 
 @dataclass(frozen=True)
@@ -87,12 +91,28 @@ async def list_provider_punctuality(
     return sorted(providers, key=lambda provider: (provider.on_time_rate, provider.display_name))
 
 
+def calculate_median(count_by_value: dict[float, int]) -> float | None:
+    if not count_by_value:
+        return None
+    values = sorted(count_by_value)
+    cumulative_counts = list(accumulate(count_by_value[value] for value in values))
+    total_count = cumulative_counts[-1]
+    middle_indexes = ((total_count - 1) // 2, total_count // 2)
+    return fmean(values[bisect_right(cumulative_counts, index)] for index in middle_indexes)
+
+
 async def calculate_median_accept_minutes(
     database: Database, *, scope: ColumnElement[bool]
 ) -> float | None:
+    """Count requests by whole minutes, because percentile_cont would sort all of them on disk."""
+    statement = (
+        select(ACCEPT_MINUTES, func.count())
+        .where(scope, VisitRequest.accepted_at.is_not(None))
+        .group_by(ACCEPT_MINUTES)
+    )
     async with database.open_read_session() as session:
-        seconds = await session.scalar(select(MEDIAN_ACCEPT_SECONDS).where(scope))
-    return None if seconds is None else seconds / 60
+        rows = await session.execute(statement)
+    return calculate_median(dict(rows.all()))
 
 
 async def build_report(

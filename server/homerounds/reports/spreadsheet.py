@@ -17,13 +17,11 @@ FORMULA_START_PATTERN = re.compile(
 
 
 def format_cell(value: object, timezone: ZoneInfo) -> object:
-    match value:
-        case str():
-            return FORMULA_START_PATTERN.sub("'", value)
-        case datetime():
-            return value.astimezone(timezone).replace(tzinfo=None).isoformat(" ", "seconds")
-        case _:
-            return value
+    if isinstance(value, str):
+        return FORMULA_START_PATTERN.sub("'", value)
+    if isinstance(value, datetime):
+        return value.astimezone(timezone).replace(tzinfo=None).isoformat(" ", "seconds")
+    return value
 
 
 def format_rows(rows: Iterable[Iterable[object]], timezone: ZoneInfo) -> str:

@@ -4,6 +4,7 @@ from datetime import datetime
 
 import pytest
 
+from homerounds.reports.service import calculate_median
 from homerounds.visits.models import MissedReasonCode, Status
 from tests.factories import NEW_YORK
 
@@ -67,6 +68,14 @@ async def test_fill_rate_counts_requests_whose_window_has_started(report):
 async def test_median_time_to_accept_is_between_the_middle_values(report):
     """The values are 1, 2, 4, 6, 7, 9, 12, 20, 30 and 300."""
     assert report["medianAcceptMinutes"] == 8
+
+
+@pytest.mark.parametrize(
+    ("count_by_value", "expected"),
+    [({5: 1}, 5), ({9: 1, 1: 2}, 1), ({1: 2, 9: 2}, 5), ({1: 1, 4: 3, 9: 2}, 4)],
+)
+def test_median_counts_each_repeat_of_a_value(count_by_value, expected):
+    assert calculate_median(count_by_value) == expected
 
 
 async def test_missed_count_excludes_ordinary_cancellations(report):
