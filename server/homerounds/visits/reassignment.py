@@ -49,10 +49,12 @@ async def change_owner(
     if not requests:
         return
     previous_owner_ids = {request.owner_id for request in requests}
-    for request in requests:
-        # The version stays, so that an accept that is under way still succeeds.
-        request.owner_id = owner_id
-        request.updated_at = now
+    # The version stays, so that an accept that is under way still succeeds.
+    await session.execute(
+        update(VisitRequest)
+        .where(VisitRequest.id.in_([request.id for request in requests]))
+        .values(owner_id=owner_id, updated_at=now)
+    )
     await publish_changes(session, requests=requests, other_ids=previous_owner_ids)
     numbers = [request.number for request in requests]
     await log_transfer(session, numbers=numbers, owner_id=owner_id, actor=actor, now=now)
