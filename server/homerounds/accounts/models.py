@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, column, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from homerounds.database import Base
+from homerounds.folding import fold_name
 
 
 class Role(StrEnum):
@@ -38,6 +39,15 @@ class User(Base):
     role: Mapped[Role]
     is_admin: Mapped[bool] = mapped_column(default=False)
     display_name: Mapped[str]
+    # Stored, because folding every member's name would take most of a team list's time.
+    sort_name: Mapped[str] = mapped_column(
+        Computed(fold_name(column("display_name")), persisted=True)
+    )
+    search_text: Mapped[str] = mapped_column(
+        Computed(
+            fold_name(literal_column("display_name || ' ' || coalesce(email, '')")), persisted=True
+        )
+    )
     phone: Mapped[str | None]
     active: Mapped[bool] = mapped_column(default=True)
     push_enabled: Mapped[bool] = mapped_column(default=True)

@@ -68,8 +68,7 @@ async def build_person_criterion(
     session: AsyncSession, *, org_id: UUID, search_text: str
 ) -> ColumnElement[bool]:
     """Match what the named people did or had done to them. Closed accounts count too."""
-    searched_text = func.concat_ws(" ", User.display_name, User.email)
-    is_match = build_search_criterion(searched_text, search_text)
+    is_match = build_search_criterion(User.search_text, search_text)
     user_ids = (await session.scalars(select(User.id).where(User.org_id == org_id, is_match))).all()
     return or_(AccessLogEntry.actor_id.in_(user_ids), AccessLogEntry.subject_id.in_(user_ids))
 

@@ -22,7 +22,6 @@ from homerounds.team.schemas import (
     TeamSectionCounts,
 )
 from homerounds.team.search import build_search_criterion
-from homerounds.visits.models import fold_name
 
 SortName = Annotated[str, Field(pattern=NO_NUL_PATTERN)]
 MEMBER_SORT_KEY_TYPE = TypeAdapter(tuple[TeamSection, SortName, UUID])
@@ -37,12 +36,11 @@ SECTION = case(
 ).label("section")
 INDEX_BY_SECTION = {section.value: index for index, section in enumerate(TeamSection)}
 SECTION_INDEX = case(INDEX_BY_SECTION, value=SECTION)
-SORT_NAME = fold_name(User.display_name).label("sort_name")
 
 MEMBERS_STATEMENT = select(
     User.id,
     SECTION,
-    SORT_NAME,
+    User.sort_name,
     User.display_name,
     User.email,
     User.phone,
@@ -66,11 +64,10 @@ class MemberNotFoundError(NotFoundError):
 
 
 def build_member_criterion(org_id: UUID, search_text: str = "") -> ColumnElement[bool]:
-    searched_text = User.display_name + " " + User.email
     return (
         (User.org_id == org_id)
         & User.email.is_not(None)
-        & build_search_criterion(searched_text, search_text)
+        & build_search_criterion(User.search_text, search_text)
     )
 
 
@@ -83,7 +80,7 @@ async def list_members(
     cursor: str | None,
 ) -> TeamPage:
     is_match = build_member_criterion(org_id, search_text)
-    sort_key = (SECTION_INDEX, SORT_NAME, User.id)
+    sort_key = (SECTION_INDEX, User.sort_name, User.id)
     statement = MEMBERS_STATEMENT.where(is_match).order_by(*sort_key).limit(PAGE_SIZE + 1)
     if section:
         statement = statement.where(SECTION.in_([section.value]))
@@ -128,18 +125,18 @@ async def list_colleagues(
     session: AsyncSession, *, caller: Caller, search_text: str, cursor: str | None
 ) -> ColleaguePage:
     statement = (
-        select(User.id, User.display_name, User.email, User.is_admin, SORT_NAME)
+        select(User.id, User.display_name, User.email, User.is_admin, User.sort_name)
         .where(
             build_member_criterion(caller.org_id, search_text),
             User.role == Role.CASE_MANAGER,
             User.active,
         )
-        .order_by(SORT_NAME, User.id)
+        .order_by(User.sort_name, User.id)
         .limit(PAGE_SIZE + 1)
     )
     if cursor:
         last_key = decode_cursor(cursor, COLLEAGUE_SORT_KEY_TYPE)
-        statement = statement.where(tuple_(SORT_NAME, User.id) > last_key)
+        statement = statement.where(tuple_(User.sort_name, User.id) > last_key)
     rows = (await session.execute(statement)).all()
     items, next_cursor = split_page(rows, lambda row: (row.sort_name, row.id))
     return ColleaguePage(items=items, next_cursor=next_cursor)

@@ -16,6 +16,7 @@ from homerounds.accounts.sessions import Caller
 from homerounds.audit.models import AccessAction
 from homerounds.audit.service import log_action
 from homerounds.errors import ConflictError, InvalidFieldError, NotFoundError
+from homerounds.folding import fold_name
 from homerounds.pagination import PAGE_SIZE, decode_cursor, split_page
 from homerounds.schemas import Email
 from homerounds.settings import Settings
@@ -54,7 +55,9 @@ def build_invite_output(invite: Invite, now: datetime) -> InviteOutput:
 async def list_invites(
     session: AsyncSession, *, org_id: UUID, search_text: str, cursor: str | None, now: datetime
 ) -> InvitePage:
-    is_match = build_unused_criterion(org_id) & build_search_criterion(Invite.email, search_text)
+    is_match = build_unused_criterion(org_id) & build_search_criterion(
+        fold_name(Invite.email), search_text
+    )
     statement = select(Invite).where(is_match).order_by(Invite.email).limit(PAGE_SIZE + 1)
     if cursor:
         (last_email,) = decode_cursor(cursor, SORT_KEY_TYPE)

@@ -9,11 +9,8 @@ from sqlalchemy import (
     ForeignKey,
     Identity,
     Index,
-    SQLColumnExpression,
-    Text,
     UniqueConstraint,
     column,
-    func,
     literal_column,
     text,
 )
@@ -21,6 +18,7 @@ from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from homerounds.database import Base
+from homerounds.folding import fold_name
 from homerounds.places.models import GeocodePrecision
 from homerounds.providers.models import ProviderType
 
@@ -74,12 +72,6 @@ class LocationVerdict(StrEnum):
 # A visit in one of these statuses occupies its provider's time.
 ACTIVE_STATUSES = (Status.ACCEPTED, Status.EN_ROUTE, Status.CHECKED_IN)
 UNFINISHED_STATUSES = (Status.OPEN, *ACTIVE_STATUSES)
-
-
-def fold_name(name: SQLColumnExpression[str]) -> ColumnElement[str]:
-    """Return `name` in lower case, without accents, apostrophes, commas and full stops."""
-    decomposed = func.normalize(name, literal_column("NFKD"))
-    return func.regexp_replace(func.lower(decomposed), r"[\u0300-\u036f'’,.]", "", "g", type_=Text)
 
 
 class VisitRequest(Base):

@@ -6,8 +6,9 @@ from sqlalchemy import ColumnElement, and_, bindparam, func, literal, select, tr
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from homerounds.accounts.sessions import Caller
+from homerounds.folding import fold_name
 from homerounds.visits.details import get_columns
-from homerounds.visits.models import VisitRequest, fold_name
+from homerounds.visits.models import VisitRequest
 from homerounds.visits.schemas import EarlierPatient, Patient
 
 REQUEST_NUMBER_PATTERN = re.compile(r"#?\s*([0-9]{1,9})")
