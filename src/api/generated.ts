@@ -492,6 +492,22 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["visits"],
       }),
+      listGroupRequests: build.query<
+        ListGroupRequestsApiResponse,
+        ListGroupRequestsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/requests/group`,
+          params: {
+            group: queryArg.group,
+            scope: queryArg.scope,
+            owner: queryArg.owner,
+            q: queryArg.q,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["visits"],
+      }),
       listAssignedVisits: build.query<
         ListAssignedVisitsApiResponse,
         ListAssignedVisitsApiArg
@@ -1040,6 +1056,15 @@ export type TransferAllRequestsApiResponse =
   /** status 200 Successful Response */ TransferResult;
 export type TransferAllRequestsApiArg = {
   transferAllInput: TransferAllInput;
+};
+export type ListGroupRequestsApiResponse =
+  /** status 200 Successful Response */ MonitorGroupPage;
+export type ListGroupRequestsApiArg = {
+  group: MonitorGroup;
+  scope?: MonitorScope;
+  owner?: MonitorOwner;
+  q?: string;
+  cursor?: string | null;
 };
 export type ListAssignedVisitsApiResponse =
   /** status 200 Successful Response */ VisitPage;
@@ -1964,6 +1989,10 @@ export type TransferAllInput = {
   /** The caller by default. Only an admin may name someone else. */
   fromUserId?: string | null;
 };
+export type MonitorGroupPage = {
+  items: MonitorRow[];
+  nextCursor: string | null;
+};
 export type EarlierPatient = {
   patientName: string;
   patientPhone: string;
@@ -2278,6 +2307,7 @@ export const {
   useGetRequestQuery,
   useTransferRequestMutation,
   useTransferAllRequestsMutation,
+  useListGroupRequestsQuery,
   useListAssignedVisitsQuery,
   useListEarlierPatientsQuery,
   useAcceptRequestMutation,

@@ -4,6 +4,7 @@ import type {
   DirectOfferInput,
   GroupCounts,
   MonitorGroup,
+  MonitorGroupPage,
   MonitorPage,
   MonitorRow,
   RequestCandidates,
@@ -68,6 +69,10 @@ export const registerManagerRoutes: RegisterRoutes<ManagerData> = (router) => {
   };
 
   router.on<MonitorPage>('GET /requests', ({ query }) => buildMonitorPage(data, query));
+  router.on<MonitorGroupPage>('GET /requests/group', ({ query }) => {
+    const { items, nextCursor } = buildMonitorPage(data, query);
+    return { items, nextCursor };
+  });
   router.on<VisitDetail>('GET /requests/:id', ({ pathParams }) =>
     getById(data.requests, pathParams.id),
   );

@@ -17,7 +17,13 @@ from homerounds.pagination import decode_cursor, encode_cursor, split_page
 from homerounds.schemas import Timestamp
 from homerounds.visits import monitor_statements as statements
 from homerounds.visits.models import Urgency, VisitRequest
-from homerounds.visits.schemas import GroupCounts, GroupCursor, MonitorPage, MonitorRow
+from homerounds.visits.schemas import (
+    GroupCounts,
+    GroupCursor,
+    MonitorGroupPage,
+    MonitorPage,
+    MonitorRow,
+)
 from homerounds.visits.search import build_search_filter
 from homerounds.visits.timeliness import MonitorGroup
 
@@ -69,14 +75,17 @@ class MonitorFilter:
         return in_scope & build_search_filter(self.query)
 
 
-def build_parameters(scope: MonitorScope, *, caller: Caller, now: datetime) -> dict[str, object]:
+def build_parameters(filters: MonitorFilter, *, caller: Caller, now: datetime) -> dict[str, object]:
+    """Return the values that the statements bind, or refuse `filters` that `caller` may not use."""
+    if filters.includes_everyone and not caller.is_admin:
+        raise ForbiddenError("Only admins can see everyone's requests.")
     parameters: dict[str, object] = {"org_id": caller.org_id, "caller_id": caller.id, "now": now}
-    if scope not in DAY_COUNTS:
+    if not filters.is_dated:
         return parameters
     today = get_local_date(now, caller.timezone)
     return parameters | {
         "scope_start": get_day_start(today, caller.timezone),
-        "scope_end": get_day_start(today + timedelta(DAY_COUNTS[scope]), caller.timezone),
+        "scope_end": get_day_start(today + timedelta(DAY_COUNTS[filters.scope]), caller.timezone),
         "expired_since": now - EXPIRED_VISIBILITY,
     }
 
@@ -123,6 +132,23 @@ async def has_any_request(
     return await database.fetch_row(statement, parameters) is not None
 
 
+async def get_group_page(
+    database: Database,
+    *,
+    filters: MonitorFilter,
+    group: MonitorGroup,
+    cursor: str | None,
+    caller: Caller,
+    now: datetime,
+) -> MonitorGroupPage:
+    parameters = build_parameters(filters, caller=caller, now=now)
+    after = None if cursor is None else decode_cursor(cursor, SORT_KEY_TYPE)
+    statement = statements.build_page_statement(filters.build_condition(), group=group, after=after)
+    rows = await fetch_rows(database, statement, parameters, rows_type=ROWS_TYPE)
+    items, next_cursor = split_page(rows, get_sort_key)
+    return MonitorGroupPage(items=list(items), next_cursor=next_cursor)
+
+
 async def get_monitor_page(
     database: Database,
     *,
@@ -132,25 +158,13 @@ async def get_monitor_page(
     caller: Caller,
     now: datetime,
 ) -> MonitorPage:
-    if filters.includes_everyone and not caller.is_admin:
-        raise ForbiddenError("Only admins can see everyone's requests.")
+    parameters = build_parameters(filters, caller=caller, now=now)
     if cursor is not None and group is None:
         raise InvalidFieldError("group", "Choose the group to load more of.")
-    parameters = build_parameters(filters.scope, caller=caller, now=now)
     page = await get_overview(database, filters=filters, parameters=parameters)
-    if group is None:
-        return page
-
-    if cursor is None:
-        page.items = [row for row in page.items if row.group is group]
-        cursors = {entry.group: entry.cursor for entry in page.group_cursors}
-        page.next_cursor = cursors.get(group)
-        return page
-
-    statement = statements.build_page_statement(
-        filters.build_condition(), group=group, after=decode_cursor(cursor, SORT_KEY_TYPE)
-    )
-    rows = await fetch_rows(database, statement, parameters, rows_type=ROWS_TYPE)
-    items, page.next_cursor = split_page(rows, get_sort_key)
-    page.items = list(items)
+    if group is not None:
+        group_page = await get_group_page(
+            database, filters=filters, group=group, cursor=cursor, caller=caller, now=now
+        )
+        page.items, page.next_cursor = group_page.items, group_page.next_cursor
     return page

@@ -10,7 +10,6 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    ColumnExpressionArgument,
     Executable,
     FromClause,
     Select,
@@ -173,22 +172,24 @@ def build_filtered_overview_statement(condition: ColumnElement[bool]) -> Executa
     return select_rows(select_first_keys(condition).subquery("keys"))
 
 
-def build_page_statement(
-    condition: ColumnElement[bool], *, group: MonitorGroup, after: SortKey
-) -> Executable:
-    """Select the rows of `group` that follow the sort key `after`: a page and one more."""
-    urgency, window_start, number = after
+def build_cursor_filter(group: MonitorGroup, after: SortKey) -> ColumnElement[bool]:
+    """Match the rows that follow the sort key `after` in the order of `group`."""
     if group in FINISHED_STATUSES:
-        order: tuple[ColumnExpressionArgument[object], ...] = LATEST_FIRST
-        sort_key = tuple_(VisitRequest.urgency, VisitRequest.window_start, VisitRequest.number)
-        in_page = and_(has_status(FINISHED_STATUSES[group]), sort_key < after)
+        return tuple_(VisitRequest.urgency, VisitRequest.window_start, VisitRequest.number) < after
+    urgency, window_start, number = after
+    is_later = tuple_(VisitRequest.window_start, VisitRequest.number) > (window_start, number)
+    return or_(VisitRequest.urgency < urgency, and_(VisitRequest.urgency == urgency, is_later))
+
+
+def build_page_statement(
+    condition: ColumnElement[bool], *, group: MonitorGroup, after: SortKey | None
+) -> Executable:
+    """Select a page of `group` and one more row: its first, or those that follow `after`."""
+    keys = KEYS.add_columns(inline_enum(group).label("group")).where(condition)
+    if group in FINISHED_STATUSES:
+        keys = keys.where(has_status(FINISHED_STATUSES[group])).order_by(*LATEST_FIRST)
     else:
-        order = EARLIEST_FIRST
-        is_later = tuple_(VisitRequest.window_start, VisitRequest.number) > (window_start, number)
-        in_page = and_(
-            IS_UNFINISHED,
-            MONITOR_GROUP.in_([group.value]),
-            or_(VisitRequest.urgency < urgency, and_(VisitRequest.urgency == urgency, is_later)),
-        )
-    keys = KEYS.add_columns(inline_enum(group).label("group")).where(condition, in_page)
-    return select_rows(keys.order_by(*order).limit(PAGE_SIZE + 1).subquery("keys"))
+        keys = keys.where(IS_UNFINISHED, MONITOR_GROUP.in_([group.value])).order_by(*EARLIEST_FIRST)
+    if after is not None:
+        keys = keys.where(build_cursor_filter(group, after))
+    return select_rows(keys.limit(PAGE_SIZE + 1).subquery("keys"))

@@ -8,7 +8,13 @@ from homerounds.pagination import Cursor
 from homerounds.parameters import RequestId, SearchText
 from homerounds.visits import details, monitor, search
 from homerounds.visits.monitor import MonitorFilter, MonitorOwner, MonitorScope
-from homerounds.visits.schemas import EarlierPatientPage, MonitorPage, VisitDetail, VisitPage
+from homerounds.visits.schemas import (
+    EarlierPatientPage,
+    MonitorGroupPage,
+    MonitorPage,
+    VisitDetail,
+    VisitPage,
+)
 from homerounds.visits.timeliness import MonitorGroup
 
 router = APIRouter()
@@ -28,6 +34,24 @@ async def list_requests(
     """The Monitor: up to 50 rows a group. `q` is a patient name or number, within the scope."""
     filters = MonitorFilter(scope=scope, owner=owner, query=query)
     return await monitor.get_monitor_page(
+        context.database, filters=filters, group=group, cursor=cursor, caller=caller, now=now
+    )
+
+
+@router.get("/requests/group")
+async def list_group_requests(
+    caller: CurrentCaseManager,
+    context: Context,
+    now: Now,
+    group: MonitorGroup,
+    scope: MonitorScope = MonitorScope.TODAY,
+    owner: MonitorOwner = MonitorOwner.MINE,
+    query: SearchText = "",
+    cursor: Cursor = None,
+) -> MonitorGroupPage:
+    """One group of the Monitor without the counts, which take most of the Monitor's time."""
+    filters = MonitorFilter(scope=scope, owner=owner, query=query)
+    return await monitor.get_group_page(
         context.database, filters=filters, group=group, cursor=cursor, caller=caller, now=now
     )
 

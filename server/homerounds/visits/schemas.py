@@ -137,6 +137,10 @@ class MonitorPage(Page[MonitorRow]):
     has_any_request: bool = Field(description="Whether one exists outside this filter too.")
 
 
+class MonitorGroupPage(Page[MonitorRow]):
+    pass
+
+
 class EarlierPatient(Patient):
     last_window_start: datetime
     # Of the request that the details come from, for the access log.

@@ -12,6 +12,7 @@ QUERIES = {
     "GET /reports": {"days": 7},
     "GET /reports/export": {"days": 7},
     "GET /requests": {"scope": "all"},
+    "GET /requests/group": {"scope": "all", "group": "on_time"},
     "GET /requests/series-preview": build_window(WINDOW_START) | SERIES_FIELDS,
 }
 PROFILE_BODY = {

@@ -64,6 +64,7 @@ POST   /matching/preview                               200 200 200 200   403 403
 GET    /matching/hints                                 403 403 403 403   200 200 200 200
 
 GET    /requests                                       200 200 200 200   403 403 403 403
+GET    /requests/group                                 200 200 200 200   403 403 403 403
 POST   /requests                                       201 201 201 201   403 403 403 403
 POST   /requests/series                                201 201 201 201   403 403 403 403
 GET    /requests/series-preview                        200 200 200 200   403 403 403 403

@@ -4,6 +4,7 @@ import pytest
 
 from homerounds.visits.models import Status, Urgency
 from tests.factories import NEW_YORK, START_TIME
+from tests.responses import read_json
 from tests.visits.helpers import (
     WINDOW_START,
     build_window,
@@ -15,17 +16,20 @@ from tests.visits.helpers import (
 
 MINUTE = timedelta(minutes=1)
 DAY = timedelta(days=1)
+LIST_PATHS = ["/requests", "/requests/group"]
 
 
 async def list_numbers(user, **parameters):
     return get_values((await get_monitor(user, **parameters))["items"], "number")
 
 
-async def list_group_numbers(user, **parameters):
-    page = await get_monitor(user, **parameters)
+async def list_group_numbers(user, path, **parameters):
+    page = await read_json(user.client.get(path, params=parameters))
     numbers = get_values(page["items"], "number")
     while page["nextCursor"]:
-        page = await get_monitor(user, **parameters, cursor=page["nextCursor"])
+        page = await read_json(
+            user.client.get(path, params={**parameters, "cursor": page["nextCursor"]})
+        )
         numbers += get_values(page["items"], "number")
     return numbers
 
@@ -123,13 +127,14 @@ async def test_long_group_is_cut_to_50_and_counted_in_full(factory, manager, sco
     assert get_values(page["groupCursors"], "group") == ["on_time", "completed"]
 
 
+@pytest.mark.parametrize("path", LIST_PATHS)
 @pytest.mark.parametrize("scope", ["today", "all"])
 @pytest.mark.parametrize(
     ("status", "group", "direction"),
     [(Status.OPEN, "on_time", 1), (Status.COMPLETED, "completed", -1)],
 )
 async def test_group_pages_list_each_row_once_urgent_first(
-    factory, manager, scope, status, group, direction
+    factory, manager, path, scope, status, group, direction
 ):
     requests = [
         await factory.create_visit_request(
@@ -143,7 +148,7 @@ async def test_group_pages_list_each_row_once_urgent_first(
     by_time = sorted(requests, key=lambda each: (each.window_start, each.number))[::direction]
     expected = sorted(by_time, key=lambda each: each.urgency is Urgency.ROUTINE)
 
-    numbers = await list_group_numbers(manager, scope=scope, group=group)
+    numbers = await list_group_numbers(manager, path, scope=scope, group=group)
 
     assert numbers == [request.number for request in expected]
 
@@ -174,8 +179,9 @@ async def test_everyone_lists_the_admins_organisation(factory, organisation, adm
     assert await list_numbers(admin, scope=scope) == [1001]
 
 
-async def test_everyone_is_refused_to_a_case_manager_who_is_no_admin(manager):
-    assert (await manager.client.get("/requests?owner=everyone")).status_code == 403
+@pytest.mark.parametrize("path", LIST_PATHS)
+async def test_everyone_is_refused_to_a_case_manager_who_is_no_admin(manager, path):
+    assert (await manager.client.get(f"{path}?owner=everyone&group=late")).status_code == 403
 
 
 async def test_provider_has_no_monitor(nurse):

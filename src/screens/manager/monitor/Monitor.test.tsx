@@ -105,10 +105,10 @@ describe('Monitor filters', () => {
     api.managerData.pageSize = 2;
     await renderApp({ api });
     await screen.findByTestId('request-1');
-    api.timeOut('GET /requests');
+    api.timeOut('GET /requests/group');
     await pressButton('Show all 3 on time');
     await screen.findByRole('button', { name: 'Load more' });
-    api.restore('GET /requests');
+    api.restore('GET /requests/group');
 
     await pressButton('Load more');
 

@@ -27,10 +27,13 @@ export function MonitorList({ page, monitor }: MonitorListProps) {
   const { filters, updateFilters, searchQuery, overview, groupPages } = monitor;
   const { group } = filters;
   const isSearch = searchQuery !== '';
-  const groupPage = groupPages.data ?? page;
+  const groupRows = (groupPages.data ?? page).items;
   const items = useMemo(
-    () => (group === null ? buildOverviewItems(page) : buildGroupItems(groupPage, group)),
-    [page, groupPage, group],
+    () =>
+      group === null
+        ? buildOverviewItems(page)
+        : buildGroupItems({ ...page, items: groupRows }, group),
+    [page, groupRows, group],
   );
   const openRequest = useCallback(
     (requestId: string) => navigation.navigate('RequestDetail', { requestId }),

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import {
   api,
   type MonitorGroup,
+  type MonitorGroupPage,
   type MonitorOwner,
   type MonitorPage,
   type MonitorScope,
@@ -34,7 +35,7 @@ export interface MonitorState {
   /** The first page of every group. */
   overview: QueryState<MonitorPage>;
   /** Has data only when the selected group is longer than its page in `overview`. */
-  groupPages: PagedQueryState<MonitorPage>;
+  groupPages: PagedQueryState<MonitorGroupPage>;
 }
 
 export function useMonitor(initialScope: MonitorScope): MonitorState {
@@ -58,8 +59,8 @@ export function useMonitor(initialScope: MonitorScope): MonitorState {
   });
   const isGroupTruncated = overview.data?.groupCursors.some((entry) => entry.group === group);
   const groupPages = usePagedQuery(
-    api.endpoints.listRequests,
-    isGroupTruncated ? { ...queryArg, group } : skipToken,
+    api.endpoints.listGroupRequests,
+    group !== null && isGroupTruncated ? { ...queryArg, group } : skipToken,
     { isPersisted: false },
   );
 
