@@ -71,7 +71,7 @@ captureStates(dana, {
     launchApp,
     press('Week', 'radio'),
     press(/^On time: /),
-    pressMonitorRow(/Tomorrow\s1:00/),
+    pressMonitorRow(/Tomorrow\s+1:00/),
   ],
   'detail-cancel-series-sheet': [selectAction('Cancel all remaining')],
   'detail-colleague': [

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, sizes, spacing, typography } from '../theme';
 import { ThemedText } from './ThemedText';
@@ -12,9 +12,10 @@ type DetailRowProps = {
 };
 
 export function DetailRow({ icon: Icon, text, caption }: DetailRowProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: typography.body.lineHeight * fontScale }]}>
         <Icon size={sizes.icon} color={colors.textMuted} />
       </View>
       <View style={styles.text}>
@@ -31,6 +32,6 @@ export function DetailRow({ icon: Icon, text, caption }: DetailRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm + spacing.xxs },
-  icon: { height: typography.body.lineHeight, justifyContent: 'center' },
+  icon: { justifyContent: 'center' },
   text: { flex: 1 },
 });

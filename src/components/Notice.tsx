@@ -12,6 +12,7 @@ type NoticeProps = {
   message?: string;
   tone?: Tone;
   icon?: LucideIcon;
+  maxFontSizeMultiplier?: number;
   /** Actions shown under the text. */
   children?: ReactNode;
 };
@@ -21,6 +22,7 @@ export function Notice({
   message,
   tone = 'neutral',
   icon: Icon = Info,
+  maxFontSizeMultiplier,
   children,
 }: NoticeProps) {
   return (
@@ -34,9 +36,13 @@ export function Notice({
     >
       <Icon size={sizes.icon} color={tones[tone].foreground} />
       <View style={styles.content}>
-        <ThemedText variant="label" tone={tone}>
+        <ThemedText variant="label" tone={tone} maxFontSizeMultiplier={maxFontSizeMultiplier}>
           {!!title && (
-            <ThemedText variant="secondaryStrong" tone={tone}>
+            <ThemedText
+              variant="secondaryStrong"
+              tone={tone}
+              maxFontSizeMultiplier={maxFontSizeMultiplier}
+            >
               {title}{' '}
             </ThemedText>
           )}

@@ -1,6 +1,15 @@
+import { Children } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { colors, tones, typography, type ColorName, type TextVariant, type Tone } from '../theme';
+import {
+  CHROME_MAX_FONT_SCALE,
+  colors,
+  tones,
+  typography,
+  type ColorName,
+  type TextVariant,
+  type Tone,
+} from '../theme';
 
 const SPACE_BEFORE_UNIT_PATTERN = /(\d) (AM|PM|min|h|km|m)\b/g;
 
@@ -29,10 +38,12 @@ export function ThemedText({
   const textColor = tone ? tones[tone].foreground : colors[color];
   return (
     <Text
+      // Display text is large already, and would break inside a word.
+      maxFontSizeMultiplier={variant === 'display' ? CHROME_MAX_FONT_SCALE : undefined}
       {...textProps}
       style={[typography[variant], { color: textColor, textAlign: align }, style]}
     >
-      {typeof children === 'string' ? joinUnits(children) : children}
+      {Children.map(children, (child) => (typeof child === 'string' ? joinUnits(child) : child))}
     </Text>
   );
 }

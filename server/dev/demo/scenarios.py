@@ -148,6 +148,13 @@ def build_scenarios(now: datetime) -> dict[str, DemoVisit]:
             window_min=120,
             duration_min=60,
         ),
+        # Priya is not verified in this skill, so her list explains why she does not see it.
+        "open_unverified_skill": build_visit(
+            patient=patients.IRENE,
+            provider=GRACE,
+            skills=(CATHETER_CARE,),
+            window_start=add_days(2, hour=10),
+        ),
         "open_in_three_days": build_visit(
             patient=patients.EDITH,
             skills=(IV_THERAPY,),

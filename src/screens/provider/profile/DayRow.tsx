@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { AvailabilitySlot } from '../../../api';
 import { ThemedText, Touchable } from '../../../components';
@@ -13,6 +13,8 @@ import {
   type Weekday,
 } from './availability';
 
+const WEEKDAY_WIDTH = 34;
+
 type DayRowProps = { weekday: Weekday; slots: AvailabilitySlot[]; onPress: () => void };
 
 function toDayPercentage(minutes: number): `${number}%` {
@@ -21,6 +23,7 @@ function toDayPercentage(minutes: number): `${number}%` {
 
 export function DayRow({ weekday, slots, onPress }: DayRowProps) {
   const { t } = useTranslation(['provider', 'common']);
+  const { fontScale } = useWindowDimensions();
   const ranges = getDayRanges(slots, weekday);
   const labels = ranges.length > 0 ? ranges.map(formatRange) : [t('availability.off')];
   return (
@@ -32,7 +35,7 @@ export function DayRow({ weekday, slots, onPress }: DayRowProps) {
       onPress={onPress}
       style={styles.row}
     >
-      <ThemedText variant="secondaryStrong" style={styles.weekday}>
+      <ThemedText variant="secondaryStrong" style={{ minWidth: WEEKDAY_WIDTH * fontScale }}>
         {t(`common:weekdaysShort.${weekday}`)}
       </ThemedText>
       <View style={styles.track}>
@@ -65,7 +68,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
-  weekday: { minWidth: 34 },
   track: { flex: 1, height: 8, borderRadius: radii.pill, backgroundColor: colors.track },
   bar: {
     position: 'absolute',

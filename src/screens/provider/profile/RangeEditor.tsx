@@ -1,6 +1,6 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Field, IconButton } from '../../../components';
 import { spacing } from '../../../theme';
@@ -16,6 +16,8 @@ import {
   type Weekday,
 } from './availability';
 
+const MIN_TIME_FIELD_WIDTH = 110;
+
 type RangeEditorProps = {
   weekday: Weekday;
   range: MinuteRange;
@@ -25,6 +27,8 @@ type RangeEditorProps = {
 
 export function RangeEditor({ weekday, range, onChange, onRemove }: RangeEditorProps) {
   const { t } = useTranslation(['provider', 'common']);
+  const { fontScale } = useWindowDimensions();
+  const timeStyle = { flexGrow: 1, flexBasis: MIN_TIME_FIELD_WIDTH * fontScale };
   const { startMinute, endMinute } = range;
 
   function getHint(): string | undefined {
@@ -39,7 +43,7 @@ export function RangeEditor({ weekday, range, onChange, onRemove }: RangeEditorP
   return (
     <Field hint={getHint()}>
       <View style={styles.row}>
-        <View style={styles.time}>
+        <View style={timeStyle}>
           <DateTimeField
             mode="time"
             label={t('availability.start')}
@@ -47,7 +51,7 @@ export function RangeEditor({ weekday, range, onChange, onRemove }: RangeEditorP
             onChange={(time) => onChange(createRange(parseClockTime(time), endMinute))}
           />
         </View>
-        <View style={styles.time}>
+        <View style={timeStyle}>
           <DateTimeField
             mode="time"
             label={t('availability.end')}
@@ -67,6 +71,5 @@ export function RangeEditor({ weekday, range, onChange, onRemove }: RangeEditorP
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  time: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.sm },
 });

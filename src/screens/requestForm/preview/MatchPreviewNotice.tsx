@@ -7,7 +7,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { type MatchPreviewInput, usePreviewMatchesQuery } from '../../../api';
 import { Notice } from '../../../components';
 import { useIsOnline } from '../../../hooks';
-import { opacities } from '../../../theme';
+import { CHROME_MAX_FONT_SCALE, opacities } from '../../../theme';
 import { describeExclusions } from './describeExclusions';
 import { SuggestedStarts } from './SuggestedStarts';
 
@@ -51,6 +51,7 @@ export function MatchPreviewNotice({ input, isSeries = false }: MatchPreviewNoti
       ) : (
         <Notice
           tone="warning"
+          maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
           icon={UserSearch}
           title={t(`match.${subject}.none`)}
           message={describeExclusions(data.exclusionCounts, input.providerType)}
