@@ -86,5 +86,6 @@ captureStates(dana, {
 });
 captureStates(dana, {
   'detail-loading': [launchApp, waitForText('Late · 1'), stallReads, pressMonitorRow('Late')],
+  'detail-timed-out': [waitForText('took too long')],
   'detail-failed': [goBack, failReads, pressMonitorRow('At risk')],
 });

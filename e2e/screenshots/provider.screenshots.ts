@@ -17,6 +17,7 @@ import {
 import {
   createNewProvider,
   createProviderWithNearMatches,
+  createProviderWithPartialSeries,
   createProviderWithoutProfile,
 } from './users';
 
@@ -72,6 +73,15 @@ captureStates(createNewProvider, {
 captureStates(createProviderWithNearMatches, {
   'open-hints': [launchApp, waitForText('Why you don’t see more')],
   'accept-done': [pressRow('Wound care'), press('Accept visit'), waitForText('Visit accepted')],
+});
+
+captureStates(createProviderWithPartialSeries, {
+  'accept-skipped-sheet': [
+    launchApp,
+    pressRow('2 visits'),
+    press('Accept all that fit'),
+    waitForText('didn’t fit'),
+  ],
 });
 
 captureStates(createProviderWithoutProfile, {

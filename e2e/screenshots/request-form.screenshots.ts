@@ -1,6 +1,7 @@
 import { fillRequestForm, pickDateTime } from '../steps/request-form';
 import { captureStates, signInAs } from './capture-states';
 import {
+  dropCreateResponse,
   fill,
   goOffline,
   launchApp,
@@ -15,6 +16,7 @@ import {
   waitForText,
   waitForToastToHide,
 } from './steps';
+import { createNewAdmin } from './users';
 
 const dana = signInAs('dana');
 const openForm = [launchApp, press('New request')];
@@ -54,6 +56,18 @@ captureStates(dana, {
   'new-draft-restored': openForm,
   'new-discard-sheet': [press('Discard draft')],
   'new-offline': [press('Go back'), goOffline],
+});
+captureStates(createNewAdmin, {
+  'new-conflict-sheet': [
+    ...openForm,
+    fillForm,
+    dropCreateResponse,
+    press('Create request'),
+    waitForText('Can’t reach the server'),
+    fill('Patient name', 'June Whitaker-Lowe'),
+    press('Create request'),
+    waitForText('Already saved'),
+  ],
 });
 captureStates(dana, {
   edit: [launchApp, pressMonitorRow('Unfilled'), press('Edit')],

@@ -116,6 +116,17 @@ export const stallWrites = interceptRequests('write', () => undefined);
 
 export const failReads = interceptRequests('read', (route) => route.fulfill({ status: 503 }));
 
+/** The server handles the next new request, but the app receives no response. */
+export const dropCreateResponse: Step = (page, server) =>
+  page.route(
+    `${server.url}/requests`,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+
 export function refuseWrites(message: string, code = 'conflict'): Step {
   return interceptRequests('write', (route) =>
     route.fulfill({ status: 409, json: { message, code } }),

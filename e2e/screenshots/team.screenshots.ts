@@ -14,7 +14,7 @@ import {
   stallReads,
   waitForText,
 } from './steps';
-import { createNewAdmin } from './users';
+import { createAdminWithManyInvites, createNewAdmin } from './users';
 
 const dana = signInAs('dana');
 const openTeam = [launchApp, selectTab('Team')];
@@ -57,6 +57,7 @@ captureStates(dana, {
   ],
   'access-log-failed': [failReads, ...openTeam, pressRow('Access log')],
 });
+captureStates(createAdminWithManyInvites, { group: [...openTeam, pressRow('Show all')] });
 captureStates(createNewAdmin, {
   'team-empty': openTeam,
   invite: [press('Invite')],

@@ -1,6 +1,8 @@
 import {
   advanceVisit,
+  buildRequestInput,
   createAgency,
+  createEmail,
   createMember,
   createProvider,
   createVisitRequest,
@@ -32,6 +34,25 @@ export const createProviderWithNearMatches: UserFactory = async (server) => {
     await createVisitRequest(admin, overrides);
   }
   return provider;
+};
+
+/** Works on Mondays only, and is offered a series on Mondays and Tuesdays. */
+export const createProviderWithPartialSeries: UserFactory = async (server) => {
+  const admin = await createAgency(server);
+  const provider = await createProvider(admin);
+  await admin.api.post('/requests/series', {
+    ...buildRequestInput(),
+    weekdays: [1, 2],
+    weekCount: 2,
+  });
+  return provider;
+};
+
+export const createAdminWithManyInvites: UserFactory = async (server) => {
+  const admin = await createAgency(server);
+  const emails = Array.from({ length: 60 }, createEmail).join();
+  await admin.api.post('/invites/bulk', { emails, role: 'provider' });
+  return admin;
 };
 
 /** An agency with one accepted visit, in which every name is long. */

@@ -121,12 +121,9 @@ export async function createProvider(
   return provider;
 }
 
-/** By default a 45-minute wound-care visit 5 km away, on Monday between 10:00 and 11:00. */
-export function createVisitRequest(
-  manager: TestUser,
-  overrides: Partial<RequestInput> = {},
-): Promise<VisitDetail> {
-  return manager.api.post('/requests', {
+/** A 45-minute wound-care visit 5 km away, on Monday between 10:00 and 11:00. */
+export function buildRequestInput(): RequestInput {
+  return {
     patientName: 'June Whitaker',
     patientPhone: '+12025550142',
     address: '4520 13th St NW, Washington, DC 20011',
@@ -139,8 +136,14 @@ export function createVisitRequest(
     durationMin: 45,
     urgency: 'routine',
     notes: '',
-    ...overrides,
-  });
+  };
+}
+
+export function createVisitRequest(
+  manager: TestUser,
+  overrides: Partial<RequestInput> = {},
+): Promise<VisitDetail> {
+  return manager.api.post('/requests', { ...buildRequestInput(), ...overrides });
 }
 
 /** Has `provider` take an open request through every step up to and including `lastStep`. */
