@@ -15,6 +15,7 @@ import {
   stallReads,
   stallWrites,
   type Step,
+  waitForRequestTimeout,
   waitForText,
   waitForToastToHide,
 } from './steps';
@@ -86,6 +87,6 @@ captureStates(dana, {
 });
 captureStates(dana, {
   'detail-loading': [launchApp, waitForText('Late · 1'), stallReads, pressMonitorRow('Late')],
-  'detail-timed-out': [waitForText('took too long')],
+  'detail-timed-out': [waitForRequestTimeout],
   'detail-failed': [goBack, failReads, pressMonitorRow('At risk')],
 });

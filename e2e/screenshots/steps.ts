@@ -89,6 +89,10 @@ export function waitForText(text: string | RegExp): Step {
   return (page) => page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
+/** Allows for two attempts of 15 s: a live update can queue a refetch behind the first. */
+export const waitForRequestTimeout: Step = (page) =>
+  page.getByText('took too long').first().waitFor({ timeout: 45_000 });
+
 export const waitForToastToHide: Step = (page) => expect(page.getByRole('alert')).toHaveCount(0);
 
 export const goBack = press('Back');

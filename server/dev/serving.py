@@ -34,5 +34,11 @@ def allow_preview_origin(app: FastAPI) -> CORSMiddleware:
 
 def create_server(app: FastAPI) -> uvicorn.Server:
     return uvicorn.Server(
-        uvicorn.Config(allow_preview_origin(app), log_level="warning", timeout_graceful_shutdown=2)
+        uvicorn.Config(
+            allow_preview_origin(app),
+            log_level="warning",
+            timeout_graceful_shutdown=2,
+            # Node.js also keeps idle connections for the default 5 s, and can reuse a closing one.
+            timeout_keep_alive=60,
+        )
     )
