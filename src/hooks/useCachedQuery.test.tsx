@@ -53,6 +53,18 @@ describe('useCachedQuery with QueryView', () => {
     expect(await screen.findByText('Lakeside Home Health')).toBeOnTheScreen();
   });
 
+  it('keeps the error and Retry on screen during a background refetch', async () => {
+    const api = new InMemoryApi();
+    api.timeOut('GET /me');
+    await renderComponent(<OrganisationName />, { api });
+    await screen.findByText('The server took too long to answer.');
+    api.suspend('GET /me');
+
+    await advancePollingInterval();
+
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
   it('shows the stored response and its server time after an offline cold start', async () => {
     await relaunchOffline(await renderLoaded());
 

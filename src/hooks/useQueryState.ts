@@ -116,7 +116,7 @@ export function useQueryState<Data>(
   return {
     data,
     error,
-    isLoading: data === undefined && !isUninitialized && (isFetching || error === undefined),
+    isLoading: data === undefined && !isUninitialized && (isRefreshing || error === undefined),
     isRefreshing,
     refresh,
     updatedAt: data === undefined || updatedAtMs === undefined ? undefined : new Date(updatedAtMs),
