@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CHROME_MAX_FONT_SCALE, colors, radii, spacing, tones, type Tone } from '../theme';
+import { formatCount } from '../utils';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 import { useIsCompact } from './useIsCompact';
 
 /** A longer value is set smaller, so that the icon still fits beside it. */
 const MAX_LARGE_VALUE_LENGTH = 2;
+/** A longer value takes the icon's space too. */
+const MAX_VALUE_LENGTH_WITH_ICON = 3;
 
 type StatTileProps = {
   value: string | number;
@@ -33,11 +36,11 @@ export function StatTile({
   const { t } = useTranslation();
   const { foreground, background } = tones[tone ?? 'neutral'];
   const isCompact = useIsCompact();
-  const isValueSmall =
-    variant === 'inset' || (!!Icon && `${value}`.length > MAX_LARGE_VALUE_LENGTH);
+  const text = typeof value === 'number' ? formatCount(value) : value;
+  const isValueSmall = variant === 'inset' || (!!Icon && text.length > MAX_LARGE_VALUE_LENGTH);
   const containerProps = {
     accessible: true,
-    'aria-label': t('fields.labelWithValue', { label, value }),
+    'aria-label': t('fields.labelWithValue', { label, value: text }),
     style: [
       styles.tile,
       styles[variant],
@@ -54,9 +57,9 @@ export function StatTile({
           maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
           style={styles.value}
         >
-          {value}
+          {text}
         </ThemedText>
-        {Icon && <Icon size={16} color={foreground} />}
+        {Icon && text.length <= MAX_VALUE_LENGTH_WITH_ICON && <Icon size={16} color={foreground} />}
       </View>
       <ThemedText variant="caption" color="textMuted" maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}>
         {label}

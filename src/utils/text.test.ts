@@ -1,4 +1,4 @@
-import { getInitials, joinDetails } from './text';
+import { formatCount, getInitials, joinDetails } from './text';
 
 it.each([
   ['Priya Nair', 'PN'],
@@ -15,4 +15,8 @@ it.each([
 
 it('joinDetails skips empty parts', () => {
   expect(joinDetails('Nurse', '', null, false, 'Urgent')).toBe('Nurse · Urgent');
+});
+
+it('separates the thousands of a count', () => {
+  expect(formatCount(846443)).toBe('846,443');
 });

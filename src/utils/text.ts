@@ -20,3 +20,7 @@ export function getInitials(name: string): string {
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function formatCount(count: number): string {
+  return count.toLocaleString('en-US');
+}

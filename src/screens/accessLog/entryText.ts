@@ -1,6 +1,6 @@
 import type { AccessLogItem } from '../../api';
 import { i18next } from '../../localization';
-import { formatMetres } from '../../utils';
+import { formatCount, formatMetres } from '../../utils';
 
 function formatRequests({ requestNumbers: [number], requestCount }: AccessLogItem): string {
   if (number === undefined) {
@@ -9,7 +9,7 @@ function formatRequests({ requestNumbers: [number], requestCount }: AccessLogIte
   if (requestCount === 1) {
     return i18next.t('accessLog:requests', { number });
   }
-  const moreCount = (requestCount - 1).toLocaleString('en-US');
+  const moreCount = formatCount(requestCount - 1);
   return i18next.t('accessLog:requestsAndMore', { number, moreCount });
 }
 

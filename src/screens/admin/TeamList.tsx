@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, ScrollContent, Section, SkeletonList } from '../../components';
 import { useDebouncedValue } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
-import { joinDetails } from '../../utils';
+import { formatCount, joinDetails } from '../../utils';
 import { QueryView } from '../common';
 import { NoSearchResults } from './NoSearchResults';
 import { OrganisationSection } from './OrganisationSection';
@@ -26,7 +26,7 @@ export function TeamList() {
   const memberCount = q === '' ? query.data?.memberCount : undefined;
 
   function renderGroup({ name, entries, totalCount }: TeamGroup) {
-    const count = totalCount.toLocaleString('en-US');
+    const count = formatCount(totalCount);
     return (
       <Section key={name} title={joinDetails(t(`team.groups.${name}`), count)}>
         <ListGroup>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow, SectionHeading } from '../../../components';
 import { spacing } from '../../../theme';
-import { joinDetails } from '../../../utils';
+import { formatCount, joinDetails } from '../../../utils';
 
 type GroupHeadingProps = {
   label: string;
@@ -17,7 +17,7 @@ export function GroupHeading({ label, count, onClear }: GroupHeadingProps) {
   const { t } = useTranslation('manager');
   return (
     <View style={styles.row}>
-      <SectionHeading title={joinDetails(label, String(count))} />
+      <SectionHeading title={joinDetails(label, formatCount(count))} />
       {onClear && (
         <ChipRow>
           <Chip label={t('monitor.clearFilter')} trailingIcon={X} onPress={onClear} />

@@ -18,7 +18,7 @@ async function renderLongMonitor() {
   api.managerData.pageSize = ROW_COUNT;
   api.managerData.monitorRows = createMonitorRows(ROW_COUNT, 1);
   await renderApp({ api });
-  await screen.findByText('On time · 2000');
+  await screen.findByText('On time · 2,000');
   // FlashList mounts its first rows over several frames.
   await act(() => jest.advanceTimersByTimeAsync(1000));
   return api;
