@@ -87,6 +87,8 @@ async def create_requests(
     session: AsyncSession, *, body: RequestInput, caller: Caller, now: datetime
 ) -> VisitRequest:
     """Create and offer one request, or a series for a SeriesInput, and return the first."""
+    # Before the lock, which all of the organisation's creates queue for.
+    neighbourhood = await find_neighbourhood(session, lat=body.lat, lng=body.lng)
     organisation = await lock_organisation(session, caller=caller)
     # A deactivation that held the lock has already handed over the caller's requests.
     if not await session.scalar(select(User.active).where(User.id == caller.id)):
@@ -96,7 +98,6 @@ async def create_requests(
         return submitted_request
 
     windows = build_windows(body, caller=caller, now=now)
-    neighbourhood = await find_neighbourhood(session, lat=body.lat, lng=body.lng)
     series_id = uuid4() if len(windows) > 1 else None
     requests = [
         VisitRequest(
