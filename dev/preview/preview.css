@@ -105,9 +105,8 @@ textarea {
 .push-banner a {
   display: block;
   width: fit-content;
-  margin: 0 auto 2px;
+  margin-bottom: 2px;
   font: 13px Inter-SemiBold;
-  text-decoration: underline;
   cursor: pointer;
   pointer-events: auto;
 }
