@@ -1,4 +1,5 @@
 import asyncio
+import gc
 import logging
 import sys
 from collections.abc import AsyncIterator
@@ -29,6 +30,8 @@ logger = logging.getLogger(__name__)
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
+    # Otherwise each full garbage collection walks every imported module, and pauses the worker.
+    gc.freeze()
     async with run_scheduler(context), asyncio.TaskGroup() as tasks:
         listener = tasks.create_task(listen_for_events(context))
         yield
