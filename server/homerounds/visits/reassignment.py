@@ -54,6 +54,7 @@ async def change_owner(
         update(VisitRequest)
         .where(VisitRequest.id.in_([request.id for request in requests]))
         .values(owner_id=owner_id, updated_at=now)
+        .execution_options(synchronize_session="fetch")
     )
     await publish_changes(session, requests=requests, other_ids=previous_owner_ids)
     numbers = [request.number for request in requests]
