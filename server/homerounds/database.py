@@ -1,15 +1,24 @@
-from collections.abc import Mapping
+import asyncio
+from collections.abc import AsyncIterator, Mapping
+from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import StrEnum
 
 from sqlalchemy import URL, DateTime, Enum, Executable, MetaData, Row, Text, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.exc import DBAPIError
-from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.ext.asyncio import (
+    AsyncConnection,
+    AsyncEngine,
+    async_sessionmaker,
+    create_async_engine,
+)
 from sqlalchemy.orm import DeclarativeBase
 
 WRITE_POOL_SIZE = 8
 READ_POOL_SIZE = 5
+POOL_TIMEOUT_SECONDS = 30
 CONNECT_TIMEOUT_SECONDS = 5
 # Without these libpq parameters, a connection to a host that has vanished hangs for minutes.
 KEEPALIVE_PARAMETERS = {
@@ -56,6 +65,7 @@ def create_pooled_engine(
         isolation_level=isolation_level,
         pool_size=pool_size,
         max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         # Otherwise each pool fails its first calls after PostgreSQL restarts.
         pool_pre_ping=pre_ping,
         # Statement parameters hold patient data, which must not reach a log through an exception.
@@ -82,8 +92,27 @@ class Database:
         self.statement_engine = create_pooled_engine(
             database_url, isolation_level="AUTOCOMMIT", pool_size=READ_POOL_SIZE, pre_ping=False
         )
+        self.statement_semaphore = asyncio.Semaphore(READ_POOL_SIZE)
         self.begin_transaction = async_sessionmaker(self.write_engine, expire_on_commit=False).begin
         self.open_read_session = async_sessionmaker(self.read_engine, autoflush=False)
+
+    @asynccontextmanager
+    async def open_statement_connection(self) -> AsyncIterator[AsyncConnection]:
+        """Serve callers in order of arrival.
+
+        SQLAlchemy's pool lets a new caller overtake the waiting ones, which starves some of them
+        under load. Every call queues here first, to authenticate.
+        """
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+                await self.statement_semaphore.acquire()
+        except TimeoutError as error:
+            raise PoolTimeoutError(f"No connection in {POOL_TIMEOUT_SECONDS} s") from error
+        try:
+            async with self.statement_engine.connect() as connection:
+                yield connection
+        finally:
+            self.statement_semaphore.release()
 
     async def fetch_row(
         self, statement: Executable, parameters: Mapping[str, object] | None = None
@@ -94,7 +123,7 @@ class Database:
         """
 
         async def execute_once() -> Row[*tuple[object, ...]] | None:
-            async with self.statement_engine.connect() as connection:
+            async with self.open_statement_connection() as connection:
                 return (await connection.execute(statement, parameters)).first()
 
         try:
