@@ -53,13 +53,15 @@ test('Acceptance check 10: the same holds after a cold start with no network', a
   await expect
     .poll(() => page.localStorage.items())
     .toContainEqual(expect.objectContaining({ name: expect.stringContaining('queryCache') }));
+  const appUrl = page.url();
+  await page.goto('about:blank');
   // The preview's own files stay reachable, as an installed app's are.
   await page.route(`${server.url}/**`, (route) => route.abort('internetdisconnected'));
   await page.routeWebSocket('**/live', (socket) => socket.close());
   // Until the server answers, the app has only the device's clock.
   await page.clock.install({ time: getMondayTime('07:30') });
 
-  await page.reload();
+  await page.goto(appUrl);
 
   await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
   await expect(getMonitorRow(page, request)).toBeVisible();

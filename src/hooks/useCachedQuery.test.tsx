@@ -72,6 +72,16 @@ describe('useCachedQuery with QueryView', () => {
     expect(screen.getByText('Lakeside Home Health')).toBeOnTheScreen();
   });
 
+  it('keeps the time of a response when the device clock changes later', async () => {
+    const app = await renderLoaded();
+    jest.setSystemTime(Date.now() - 3 * 3_600_000);
+    app.api.refuse('GET /me', 503, { code: 'unavailable', message: 'Try again.' });
+
+    await advancePollingInterval();
+
+    expect(await screen.findByText('Couldn’t refresh. Last updated 09:00.')).toBeOnTheScreen();
+  });
+
   it('stores nothing when isPersisted is false', async () => {
     await relaunchOffline(await renderLoaded({ isPersisted: false }));
 

@@ -62,6 +62,16 @@ export function createCacheKey(endpointName: string, queryArgs: unknown): string
   });
 }
 
+/** Converts `deviceTimeMs` once, because a later offset may belong to a changed device clock. */
+function useServerTimeMs(deviceTimeMs: number | undefined): number | undefined {
+  const clockOffsetMs = useAppSelector(selectServerClockOffsetMs);
+  const [reading, setReading] = useState({ deviceTimeMs, clockOffsetMs });
+  if (reading.deviceTimeMs !== deviceTimeMs) {
+    setReading({ deviceTimeMs, clockOffsetMs });
+  }
+  return deviceTimeMs === undefined ? undefined : deviceTimeMs + reading.clockOffsetMs;
+}
+
 /** Combines a query's result with its stored copy. `cacheKey` is null while the query is skipped. */
 export function useQueryState<Data>(
   result: RawQueryResult<Data>,
@@ -70,8 +80,8 @@ export function useQueryState<Data>(
 ): QueryState<Data> {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  const clockOffsetMs = useAppSelector(selectServerClockOffsetMs);
   const { currentData, fulfilledTimeStamp, isFetching, isUninitialized } = result;
+  const fulfilledAtMs = useServerTimeMs(fulfilledTimeStamp);
   const stored = useAppSelector((state) =>
     isPersisted && currentData === undefined ? selectCachedQuery(state, cacheKey) : undefined,
   );
@@ -81,9 +91,7 @@ export function useQueryState<Data>(
   const isAccessDenied = denial !== undefined;
   const error = result.error === undefined ? undefined : (denial ?? toApiError(result.error));
   const updatedAtMs =
-    currentData !== undefined && fulfilledTimeStamp !== undefined
-      ? fulfilledTimeStamp + clockOffsetMs
-      : stored?.updatedAt;
+    currentData !== undefined && fulfilledAtMs !== undefined ? fulfilledAtMs : stored?.updatedAt;
 
   useEffect(() => {
     if (cacheKey === null || !isPersisted || isAccessDenied) {
